@@ -1,0 +1,10 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** Holds the database and every app file. Resolved on each call because the iOS container path is not stable. */
+export function getDataDirectory(): Directory {
+  return new Directory(Paths.document, 'evenkeel');
+}
+
+export function getDataFile(path: string): File {
+  return new File(getDataDirectory(), path);
+}
