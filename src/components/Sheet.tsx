@@ -1,0 +1,121 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheet,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { defineStyles } from '../context/AppThemeContext';
+import { useHardwareBack } from '../hooks/useHardwareBack';
+import { adjustOpenSheetCount } from '../stores/sheetStore';
+import { RADIUS, SPACING } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Column, Row } from './Layout';
+
+const ANIMATION_CONFIG = { duration: 220 };
+
+type SheetProps = { title: string; onClose(): void; children: ReactNode };
+
+/**
+ * A bottom sheet that is open while it is mounted. `onClose` must unmount it. Its children render in a portal,
+ * below the lock screen and outside the screen's own contexts. Text entry belongs on a FormScreen, which has a draft.
+ */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+
+  useHardwareBack(onClose);
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    adjustOpenSheetCount(1);
+    return () => {
+      isMountedRef.current = false;
+      adjustOpenSheetCount(-1);
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.xxl}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      // onDismiss also fires after the closing animation of an unmounted sheet, when another may be open.
+      onDismiss={() => isMountedRef.current && onClose()}
+    >
+      <BottomSheetScrollView>
+        <Column
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          gap="md"
+          style={[styles.content, { paddingBottom: SPACING.xl + insets.bottom }]}
+        >
+          <Row justify="space-between" style={styles.titleRow}>
+            <AppText role="heading" aria-level={1} variant="sheetTitle">
+              {title}
+            </AppText>
+            <IconButton label="Close" icon="close" color="onSurfaceVariant" onPress={onClose} />
+          </Row>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps): ReactElement {
+  const { close } = useBottomSheet();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.value + 1) }));
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => close()} style={useStyles().backdrop} />
+    </Animated.View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = defineStyles((theme) => ({
+  content: { paddingHorizontal: SPACING.xl },
+  titleRow: { marginRight: -SPACING.md },
+  backdrop: { flex: 1, backgroundColor: theme.scrim },
+  background: {
+    pointerEvents: 'none',
+    backgroundColor: theme.surface,
+    borderTopLeftRadius: RADIUS.hero,
+    borderTopRightRadius: RADIUS.hero,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.full,
+    backgroundColor: theme.outline,
+  },
+}));

@@ -1,0 +1,78 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { defineStyles } from '../context/AppThemeContext';
+import { dismissToast, useToastStore } from '../stores/toastStore';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 10_000;
+// Clears the tab bar and a pinned Save button.
+const BOTTOM_OFFSET = 88;
+
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const toast = useToastStore((state) => state.toast);
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const isInteractive = Boolean(toast?.isError || toast?.onUndo);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(dismissToast, isInteractive ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast, isInteractive]);
+
+  if (!toast) return null;
+  const { message, isError, onUndo } = toast;
+  const color = isError ? 'onFill' : 'surface';
+
+  function handleUndo(): unknown {
+    dismissToast();
+    return onUndo?.();
+  }
+
+  return (
+    <View
+      role={isError ? 'alert' : 'status'}
+      style={[styles.toast, isError && styles.error, !isInteractive && styles.passive, { bottom }]}
+    >
+      <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={color} />
+      <AppText variant="supporting" color={color} style={styles.message}>
+        {message}
+      </AppText>
+      {onUndo && (
+        <Touchable onPress={handleUndo} style={styles.undo}>
+          <AppText variant="link" color={color} style={styles.undoLabel}>
+            Undo
+          </AppText>
+        </Touchable>
+      )}
+      {isInteractive && <IconButton label="Dismiss" icon="close" size={20} color={color} onPress={dismissToast} />}
+    </View>
+  );
+}
+
+const useStyles = defineStyles((theme) => ({
+  toast: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    borderRadius: RADIUS.row,
+    backgroundColor: theme.onSurface,
+  },
+  error: { backgroundColor: theme.criticalFill },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: 14, paddingHorizontal: SPACING.sm },
+  undo: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.sm },
+  undoLabel: { textDecorationLine: 'underline' },
+}));

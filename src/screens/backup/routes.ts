@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/routeTypes';
+
+export type BackupRoutes = { Backup: undefined; Restore: undefined; RecoveryKey: undefined };
+
+export const BACKUP_SCREENS: ScreenMap<BackupRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/routeTypes';
+
+export type DataExportRoutes = { DataExport: undefined };
+
+export const DATA_EXPORT_SCREENS: ScreenMap<DataExportRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/routeTypes';
+
+export type InsightsRoutes = { Insights: undefined };
+
+export const INSIGHTS_SCREENS: ScreenMap<InsightsRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/routeTypes';
+
+export type MoneyRoutes = { ExpenseForm: { recordId: string } | undefined; ExpenseDetail: { recordId: string } };
+
+export const MONEY_SCREENS: ScreenMap<MoneyRoutes> = {};

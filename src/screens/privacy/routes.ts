@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/routeTypes';
+
+export type PrivacyRoutes = { Privacy: undefined; DeleteAll: undefined };
+
+export const PRIVACY_SCREENS: ScreenMap<PrivacyRoutes> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../../navigation/routeTypes';
+
+export type RecordCheckRoutes = { RecordCheck: undefined };
+
+export const RECORD_CHECK_SCREENS: ScreenMap<RecordCheckRoutes> = {};
