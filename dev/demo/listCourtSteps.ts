@@ -1,0 +1,5 @@
+import type { DemoContext, DemoStep } from './DemoContext';
+
+export function listCourtSteps(_context: DemoContext): DemoStep[] {
+  return [];
+}

@@ -1,0 +1,9 @@
+import type { ScreenCaptureBlocker } from '../../src/platform/ScreenCaptureBlocker';
+
+export class FakeScreenCaptureBlocker implements ScreenCaptureBlocker {
+  isBlocked = false;
+
+  async setCaptureBlocked(isBlocked: boolean): Promise<void> {
+    this.isBlocked = isBlocked;
+  }
+}
