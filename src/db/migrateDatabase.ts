@@ -36,3 +36,16 @@ export async function migrateDatabase(connection: SqlConnection, storedVersion: 
     await runSqlTransaction(connection, () => applyMigrations(connection, version, version + 1));
   }
 }
+
+/**
+ * Drops every table with its indexes and triggers, and sets `user_version` to 0. The caller provides the transaction
+ * and calls `applyMigrations` in it. DROP TABLE does not fire the append-only triggers.
+ */
+export async function dropAllTables(connection: SqlConnection): Promise<void> {
+  const statements = await connection.executeStatement(
+    `SELECT format('DROP TABLE "%w"', name) FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'`,
+    [],
+  );
+  for (const [statement] of statements) await connection.executeScript(String(statement));
+  await connection.executeScript('PRAGMA user_version = 0');
+}
