@@ -7,6 +7,7 @@ import { useProfile } from '../context/ProfileContext';
 import { BACKUP_SCREENS } from '../screens/backup/routes';
 import { COURT_SCREENS } from '../screens/court/routes';
 import { DATA_EXPORT_SCREENS } from '../screens/dataExport/routes';
+import { DELETE_ALL_SCREENS } from '../screens/deleteAll/routes';
 import { EXPORT_SCREENS } from '../screens/export/routes';
 import { INSIGHTS_SCREENS } from '../screens/insights/routes';
 import { LOG_SCREENS } from '../screens/log/routes';
@@ -28,6 +29,7 @@ const MAIN_SCREENS = {
   ...BACKUP_SCREENS,
   ...COURT_SCREENS,
   ...DATA_EXPORT_SCREENS,
+  ...DELETE_ALL_SCREENS,
   ...EXPORT_SCREENS,
   ...INSIGHTS_SCREENS,
   ...LOG_SCREENS,

@@ -6,6 +6,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BackupRoutes } from '../screens/backup/routes';
 import type { CourtRoutes } from '../screens/court/routes';
 import type { DataExportRoutes } from '../screens/dataExport/routes';
+import type { DeleteAllRoutes } from '../screens/deleteAll/routes';
 import type { ExportRoutes } from '../screens/export/routes';
 import type { InsightsRoutes } from '../screens/insights/routes';
 import type { LogRoutes } from '../screens/log/routes';
@@ -20,6 +21,7 @@ export type TabRoutes = Record<'Dashboard' | 'Log' | 'Schedule' | 'Money' | 'Mor
 export type StackRoutes = { FirstRun: undefined; Tabs: NavigatorScreenParams<TabRoutes> | undefined } & BackupRoutes &
   CourtRoutes &
   DataExportRoutes &
+  DeleteAllRoutes &
   ExportRoutes &
   InsightsRoutes &
   LogRoutes &
