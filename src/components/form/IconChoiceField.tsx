@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { FieldValues } from 'react-hook-form';
 
@@ -20,13 +20,14 @@ type IconChoiceFieldProps<Values extends FieldValues> = BoundFieldProps<Values> 
   onChanged?(): void;
 };
 
-/** A single selection among icon circles, four to a line. */
+/** A single selection among icon circles, four to a line, or two with large text. */
 export function IconChoiceField<Values extends FieldValues>({
   choices,
   onChanged,
   ...fieldProps
 }: IconChoiceFieldProps<Values>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useWindowDimensions().fontScale > 1.3;
   const { value, onChange, frameProps } = useBoundField<string | null, Values>(fieldProps);
 
   function selectValue(nextValue: string): void {
@@ -48,7 +49,7 @@ export function IconChoiceField<Values extends FieldValues>({
               aria-label={choice.label}
               aria-checked={isSelected}
               onPress={() => selectValue(choice.value)}
-              style={styles.cell}
+              style={[styles.cell, hasLargeText && styles.wideCell]}
             >
               <View style={[styles.circle, isSelected && styles.selectedCircle]}>
                 <Icon name={choice.icon} size={24} color={isSelected ? 'onFill' : 'brand'} />
@@ -67,6 +68,7 @@ export function IconChoiceField<Values extends FieldValues>({
 const useStyles = defineStyles((theme) => ({
   grid: { rowGap: SPACING.md, marginHorizontal: -SPACING.sm },
   cell: { width: '25%', alignItems: 'center', gap: 6 },
+  wideCell: { width: '50%' },
   circle: {
     width: 56,
     height: 56,

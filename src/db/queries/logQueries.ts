@@ -68,6 +68,13 @@ function buildTermCondition({ text, childIds }: SearchTerm): SQL | undefined {
   );
 }
 
+// A flat conjunction of a long pasted query would exceed SQLite's maximum expression depth of 1000.
+function buildSearchCondition(terms: SearchTerm[]): SQL | undefined {
+  if (terms.length <= 16) return and(...terms.map(buildTermCondition));
+  const middleIndex = Math.floor(terms.length / 2);
+  return and(buildSearchCondition(terms.slice(0, middleIndex)), buildSearchCondition(terms.slice(middleIndex)));
+}
+
 /** Returns undeleted entries, newest first, that sort before `cursor`. */
 export async function selectLogPage(handle: DatabaseHandle, query: LogQuery): Promise<Page<LogEntry, number>> {
   const { entryType, entryIds, dateRange, searchTerms = [], cursor = null, limit } = query;
@@ -80,7 +87,7 @@ export async function selectLogPage(handle: DatabaseHandle, query: LogQuery): Pr
         entryType ? eq(logIndex.entryType, entryType) : undefined,
         entryIds ? matchAnyValue(logIndex.entryId, entryIds) : undefined,
         dateRange ? buildRangeCondition(dateRange) : undefined,
-        ...searchTerms.map(buildTermCondition),
+        buildSearchCondition(searchTerms),
       ),
     )
     .orderBy(desc(logIndex.sortKey))

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { AppState, Button, Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
@@ -22,10 +22,15 @@ function convertFromPickerDate(mode: Mode, date: Date): string {
 export function ExpoDateTimeInput(props: DateTimeInputProps): ReactElement {
   const { mode, value, initialValue, onChange, label, valueText, uses24HourClock, appearance, children } = props;
   const [wheelDate, setWheelDate] = useState<Date | null>(null);
+  const androidDialogRef = useRef<'date' | 'time' | null>(null);
 
   // A native modal is drawn above the lock screen, so it must not outlive the foreground.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => setWheelDate(null));
+    const subscription = AppState.addEventListener('change', () => {
+      setWheelDate(null);
+      // dismiss rejects once the activity has saved its state, and then succeeds on the change back to active.
+      if (androidDialogRef.current) DateTimePickerAndroid.dismiss(androidDialogRef.current).catch(() => undefined);
+    });
     return () => subscription.remove();
   }, []);
 
@@ -36,6 +41,7 @@ export function ExpoDateTimeInput(props: DateTimeInputProps): ReactElement {
 
   // Android has no combined dialog: mode "datetime" opens the date dialog and then the time dialog.
   function openAndroidDialog(dialogMode: 'date' | 'time', date: Date): void {
+    androidDialogRef.current = dialogMode;
     DateTimePickerAndroid.open({
       mode: dialogMode,
       value: date,

@@ -53,7 +53,7 @@ export function MoreScreen(): ReactElement {
           icon="shield-checkmark"
           tone="positive"
           title="Check my records"
-          subtitle="Look for changes made outside the app"
+          subtitle="Detect damage or outside changes"
           onPress={() => navigate('RecordCheck')}
         />
       </MenuGroup>
