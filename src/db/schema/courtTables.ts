@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { metadataColumns } from './columns';
@@ -14,5 +15,8 @@ export const courtEvents = sqliteTable(
     reminderOffsetsMin: text({ mode: 'json' }).notNull(),
     notificationIds: text({ mode: 'json' }).notNull(),
   },
-  (table) => [index('courtEventsByDate').on(table.startsAt)],
+  (table) => [
+    index('courtEventsByDate').on(table.startsAt),
+    index('courtEventsByEpoch').on(sql`unixepoch(${table.startsAt})`, table.id),
+  ],
 );

@@ -1,0 +1,1 @@
+CREATE INDEX `courtEventsByEpoch` ON `courtEvents` (unixepoch("startsAt"),`id`);
