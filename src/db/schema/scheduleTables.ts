@@ -1,4 +1,5 @@
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { metadataColumns } from './columns';
 
@@ -33,15 +34,22 @@ export const holidayRules = sqliteTable('holidayRules', {
   effectiveTo: text(),
 });
 
-export const dayRecords = sqliteTable('dayRecords', {
-  ...metadataColumns,
-  date: text().notNull().unique(),
-  reassignedTo: text(),
-  status: text().notNull(),
-  plannedParent: text(),
-  confirmedAt: text(),
-  deviationType: text(),
-  actualParent: text(),
-  reason: text().notNull(),
-  linkedEntryId: text(),
-});
+/** A query must contain this exact expression for SQLite to use the partial index. */
+export const UNCONFIRMED_DAY_CONDITION = sql`("status" = 'unconfirmed' or "deletedAt" is not null)`;
+
+export const dayRecords = sqliteTable(
+  'dayRecords',
+  {
+    ...metadataColumns,
+    date: text().notNull().unique(),
+    reassignedTo: text(),
+    status: text().notNull(),
+    plannedParent: text(),
+    confirmedAt: text(),
+    deviationType: text(),
+    actualParent: text(),
+    reason: text().notNull(),
+    linkedEntryId: text(),
+  },
+  (table) => [index('dayRecords_unconfirmed').on(table.date).where(UNCONFIRMED_DAY_CONDITION)],
+);

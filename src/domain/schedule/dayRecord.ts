@@ -1,27 +1,111 @@
 import { z } from 'zod';
 
 import { parentSchema } from '../people';
-import type { RecordDefinition, Stored } from '../recordDefinition';
-import { instantSchema, localDateSchema, textSchema } from '../validation';
+import type { FieldDescriptor, RecordDefinition, Stored } from '../recordDefinition';
+import { createKeySchema, createLabelSchema, instantSchema, localDateSchema, textSchema } from '../validation';
 
-export const dayRecordSchema = z.object({
-  date: localDateSchema,
-  reassignedTo: parentSchema.nullable(),
-  status: z.enum(['unconfirmed', 'asPlanned', 'deviation']),
-  plannedParent: parentSchema.nullable(),
-  confirmedAt: instantSchema.nullable(),
-  deviationType: z.string().nullable(),
-  actualParent: parentSchema.nullable(),
+export const DAY_STATUS_LABELS = { unconfirmed: 'Not confirmed', asPlanned: 'As planned', deviation: 'Deviation' };
+
+/** Records store the label. `movesOvernight` is whether the type usually means a night with the other parent. */
+export const DEVIATION_TYPES = [
+  { label: 'Late pickup', movesOvernight: false },
+  { label: 'Late return', movesOvernight: false },
+  { label: 'Early return', movesOvernight: false },
+  { label: 'Missed visit', movesOvernight: false },
+  { label: 'No-show', movesOvernight: true },
+  { label: 'Canceled', movesOvernight: true },
+  { label: 'Time refused', movesOvernight: true },
+  { label: 'Child unwell', movesOvernight: true },
+  { label: 'Agreed swap', movesOvernight: true },
+  { label: 'Make-up time', movesOvernight: true },
+  { label: 'Other', movesOvernight: false },
+];
+
+const DEVIATION_TYPE_MESSAGE = 'Choose what was different.';
+
+export const deviationSchema = z.object({
+  deviationType: z.string(DEVIATION_TYPE_MESSAGE).pipe(createLabelSchema(DEVIATION_TYPE_MESSAGE)),
+  /** The parent who had the overnight. */
+  actualParent: parentSchema,
   reason: textSchema,
   linkedEntryId: z.string().nullable(),
 });
 
+export type Deviation = z.output<typeof deviationSchema>;
+
+export const dayRecordSchema = z
+  .object({
+    date: localDateSchema,
+    reassignedTo: parentSchema.nullable(),
+    status: createKeySchema(DAY_STATUS_LABELS),
+    /** The day's parent at the time of confirmation. */
+    plannedParent: parentSchema.nullable(),
+    confirmedAt: instantSchema.nullable(),
+    ...deviationSchema.shape,
+    deviationType: deviationSchema.shape.deviationType.nullable(),
+    actualParent: parentSchema.nullable(),
+  })
+  .refine(({ status, plannedParent }) => (status === 'unconfirmed') === (plannedParent === null), {
+    path: ['plannedParent'],
+    error: 'Only a day with a planned parent can be confirmed.',
+  })
+  .refine(({ status, deviationType }) => (status === 'deviation') === (deviationType !== null), {
+    path: ['deviationType'],
+    error: DEVIATION_TYPE_MESSAGE,
+  })
+  .refine(({ status, actualParent }) => status !== 'deviation' || actualParent !== null, {
+    path: ['actualParent'],
+    error: 'Choose a parent.',
+  });
+
 export type DayRecord = Stored<typeof dayRecordSchema>;
+export type DayRecordFields = z.output<typeof dayRecordSchema>;
+
+export const UNCONFIRMED_DAY_FIELDS = {
+  status: 'unconfirmed',
+  plannedParent: null,
+  confirmedAt: null,
+  deviationType: null,
+  actualParent: null,
+  reason: '',
+  linkedEntryId: null,
+} satisfies Partial<DayRecordFields>;
+
+function describeParentField(
+  label: string,
+  field: 'reassignedTo' | 'plannedParent' | 'actualParent',
+): FieldDescriptor<DayRecordFields> {
+  return { label, kind: 'formatted', formatValue: ({ [field]: parent }, { names }) => (parent ? names[parent] : '') };
+}
 
 export const dayRecordDefinition: RecordDefinition<typeof dayRecordSchema> = {
   schema: dayRecordSchema,
-  typeLabel: 'Day',
+  typeLabel: 'Schedule day',
   dateField: 'date',
-  getTitle: (dayRecord) => dayRecord.date,
-  fields: [{ label: 'Reason', kind: 'freeText', formatValue: (dayRecord) => dayRecord.reason }],
+  getTitle: ({ status, deviationType, reassignedTo }) =>
+    deviationType ?? (status === 'unconfirmed' && reassignedTo ? 'Reassigned' : DAY_STATUS_LABELS[status]),
+  fields: [
+    {
+      label: 'Date',
+      kind: 'formatted',
+      formatValue: ({ date }, { formatter }) => formatter.formatDate(date, 'weekdayMedium'),
+    },
+    { label: 'Status', kind: 'choice', formatValue: ({ status }) => DAY_STATUS_LABELS[status] },
+    describeParentField('Reassigned to', 'reassignedTo'),
+    describeParentField('Planned with', 'plannedParent'),
+    describeParentField('Actually with', 'actualParent'),
+    { label: 'Deviation type', kind: 'choice', formatValue: ({ deviationType }) => deviationType ?? '' },
+    { label: 'Reason', kind: 'freeText', formatValue: ({ reason }) => reason },
+    {
+      label: 'Linked entry',
+      kind: 'formatted',
+      // The id prefix makes a change of link visible in History.
+      formatValue: ({ linkedEntryId }) => (linkedEntryId ? `Log entry ${linkedEntryId.slice(0, 8)}` : ''),
+    },
+    {
+      label: 'Confirmed',
+      kind: 'formatted',
+      formatValue: ({ confirmedAt }, { formatter }) => (confirmedAt ? formatter.formatInstant(confirmedAt) : ''),
+    },
+  ],
 };

@@ -1,0 +1,1 @@
+CREATE INDEX `dayRecords_unconfirmed` ON `dayRecords` (`date`) WHERE ("status" = 'unconfirmed' or "deletedAt" is not null);

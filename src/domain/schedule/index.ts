@@ -1,0 +1,11 @@
+export type { DateRule } from './dateRule';
+export type { DayRecord } from './dayRecord';
+export type { HolidayBoundary } from './holidayDates';
+export type { HolidayRule } from './holidayRule';
+export type { Override } from './override';
+export * from './parentingTime';
+export type { Pattern } from './pattern';
+export type { Recurrence, RecurringPeriod } from './recurringPeriod';
+export * from './resolveSchedule';
+export type { Rotation } from './rotation';
+export * from './schedule';

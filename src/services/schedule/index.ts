@@ -1,0 +1,3 @@
+export * from './dayRecords';
+export * from './getSchedule';
+export * from './unconfirmedDays';
