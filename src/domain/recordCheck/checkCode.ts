@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { ChainHead } from '../audit';
 import { BASE32_ALPHABET, encodeBase32, groupBase32, normalizeBase32 } from '../base32';
+import type { Difference } from './differences';
 
 /** 90 bits of `chainDigest`. */
 const DIGEST_LENGTH = 18;
@@ -49,3 +50,23 @@ export const checkCodeSchema = z.string().transform((typedText, context) => {
 });
 
 export type CheckCode = z.output<typeof checkCodeSchema>;
+
+/**
+ * `unchanged`: the chain up to the code, and everything that it describes, is intact.
+ * `recordsDiffer`: that part of the chain is intact, but a row or file that it describes is not.
+ * `mismatch`: that part of the chain was altered, or the code belongs to another chain.
+ * `notReached`: the chain ends before the code's sequence.
+ */
+export type CheckCodeStatus = 'unchanged' | 'recordsDiffer' | 'mismatch' | 'notReached';
+
+/** `storedLink` is the stored event with the code's sequence, or null when there is none. */
+export function evaluateCheckCode(
+  code: CheckCode,
+  { head, storedLink, differences }: { head: ChainHead; storedLink: ChainHead | null; differences: Difference[] },
+): CheckCodeStatus {
+  if (head.sequence < code.sequence) return 'notReached';
+  const coveredDifferences = differences.filter(({ sequence }) => sequence !== null && sequence <= code.sequence);
+  const isChainAltered = coveredDifferences.some(({ subject }) => subject === 'auditEvent');
+  if (isChainAltered || !storedLink || formatCheckCode(storedLink) !== code.text) return 'mismatch';
+  return coveredDifferences.length > 0 ? 'recordsDiffer' : 'unchanged';
+}
