@@ -35,6 +35,8 @@ export const payments = sqliteTable(
     expenseId: text(),
     supportOrderId: text(),
     transferId: text(),
+    payer: text().notNull(),
+    currency: text().notNull(),
     date: text().notNull(),
     amountMinor: integer().notNull(),
     method: text().notNull(),

@@ -20,3 +20,13 @@ export function formatDecimalAmount(amountMinor: number, currency: string): stri
   const magnitude = digitCount === 0 ? digits : `${digits.slice(0, -digitCount)}.${digits.slice(-digitCount)}`;
   return amountMinor < 0 ? `-${magnitude}` : magnitude;
 }
+
+// ISO 4217 also assigns codes to metals, accounting units and tests. Apart from these, they start with X.
+const SHARED_CURRENCY_CODES = ['XAF', 'XCD', 'XCG', 'XOF', 'XPF'];
+
+/** Returns the currencies that the user can choose, in code order. */
+export function listCurrencies(): { code: string; name: string }[] {
+  return currencies
+    .filter(({ code }) => !code.startsWith('X') || SHARED_CURRENCY_CODES.includes(code))
+    .map(({ code, currency }) => ({ code, name: currency }));
+}

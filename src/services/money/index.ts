@@ -1,0 +1,6 @@
+export * from './balances';
+export * from './cascadeDeletion';
+export * from './expenseList';
+export * from './expenses';
+export * from './payments';
+export * from './support';
