@@ -26,6 +26,9 @@ export const PARENT_SERIES_STYLES = {
   coparent: { tone: 'secondary', texture: 'hatched' },
 } satisfies Record<string, SeriesStyle>;
 
+/** For the series that completes a stack to its denominator. */
+export const REMAINDER_SERIES_STYLE: SeriesStyle = { tone: 'neutral', texture: 'outlined' };
+
 export function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }

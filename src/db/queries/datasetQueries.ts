@@ -1,0 +1,57 @@
+import type { DateRange, LocalDate } from '../../domain/dates';
+import { DATASET_TYPES, type Dataset, type DatasetType } from '../../domain/figures/dataset';
+import { getRecordDate } from '../../domain/records';
+import { findSetupDate } from '../../domain/schedule';
+import type { DatabaseHandle } from '../Repository';
+import { selectRecords } from './recordQueries';
+import { selectSchedule } from './scheduleQueries';
+
+async function selectLedger(handle: DatabaseHandle): Promise<Dataset['ledger']> {
+  return {
+    expenses: await selectRecords(handle, 'expense', { dateOrder: 'ascending' }),
+    payments: await selectRecords(handle, 'payment', { dateOrder: 'ascending' }),
+    supportOrders: await selectRecords(handle, 'supportOrder'),
+  };
+}
+
+/** The parts that `entityTypes` do not need are left empty: `schedule` goes with dayRecord, `ledger` with expense. */
+export async function selectDataset(
+  handle: DatabaseHandle,
+  dateRange: DateRange,
+  entityTypes: readonly DatasetType[] = DATASET_TYPES,
+): Promise<Dataset> {
+  const records: Partial<Record<DatasetType, unknown[]>> = {};
+  for (const entityType of DATASET_TYPES) {
+    records[entityType] = entityTypes.includes(entityType)
+      ? await selectRecords(handle, entityType, { dateRange, dateOrder: 'ascending' })
+      : [];
+  }
+  return {
+    dateRange,
+    records: records as Dataset['records'],
+    schedule: entityTypes.includes('dayRecord')
+      ? await selectSchedule(handle, dateRange)
+      : { patterns: [], overrides: [], holidayRules: [], dayRecords: [] },
+    ledger: entityTypes.includes('expense')
+      ? await selectLedger(handle)
+      : { expenses: [], payments: [], supportOrders: [] },
+  };
+}
+
+/** Returns what "All dates" means: the range that holds `today`, the schedule's set-up date and every dated record. */
+export async function selectRecordedRange(
+  handle: DatabaseHandle,
+  today: LocalDate,
+  entityTypes: readonly DatasetType[] = DATASET_TYPES,
+): Promise<DateRange> {
+  const dates = [today];
+  if (entityTypes.includes('dayRecord')) dates.push(findSetupDate(await selectRecords(handle, 'pattern')) ?? today);
+  for (const entityType of [...entityTypes, ...(entityTypes.includes('expense') ? ['supportOrder' as const] : [])]) {
+    for (const dateOrder of ['ascending', 'descending'] as const) {
+      const [record] = await selectRecords(handle, entityType, { dateOrder, limit: 1 });
+      if (record) dates.push(getRecordDate(entityType, record).slice(0, 10));
+    }
+  }
+  dates.sort();
+  return { startDate: dates[0] ?? today, endDate: dates.at(-1) ?? today };
+}

@@ -1,0 +1,31 @@
+import type { DateRange } from '../dates';
+import type { RecordOf } from '../records';
+import type { Schedule } from '../schedule';
+
+export const DATASET_TYPES = [
+  'incident',
+  'exchange',
+  'communication',
+  'note',
+  'dayRecord',
+  'expense',
+  'payment',
+  'courtEvent',
+] as const;
+
+export type DatasetType = (typeof DATASET_TYPES)[number];
+
+/** The undeleted records that the figures and the reports of one date range need. */
+export type Dataset = {
+  dateRange: DateRange;
+  /** The records dated in `dateRange`, in wall-clock order. Counts and sums use these, so a filter applies here. */
+  records: { [Type in DatasetType]: RecordOf<Type>[] };
+  /** Overnights use this. */
+  schedule: Schedule;
+  /** The money records of all dates. Balances and arrears use these. */
+  ledger: {
+    expenses: RecordOf<'expense'>[];
+    payments: RecordOf<'payment'>[];
+    supportOrders: RecordOf<'supportOrder'>[];
+  };
+};

@@ -1,0 +1,119 @@
+import { countDaysBetween } from '../dates';
+import { CHANNEL_LABELS } from '../entries/communication';
+import { INCIDENT_CATEGORIES } from '../options/incidentCategories';
+import { PARENTS } from '../people';
+import { formatCount, formatDuration } from '../text';
+import { PARENT_SERIES_STYLES, REMAINDER_SERIES_STYLE } from './chartData';
+import type { Dataset } from './dataset';
+import {
+  buildCountBreakdown,
+  buildCountFigure,
+  buildFigureChart,
+  calculateMedian,
+  groupByLabel,
+  listFigureItems,
+  NO_FIGURES,
+  type Figure,
+  type FigureContext,
+  type FigureItem,
+  type TopicFigures,
+} from './figure';
+
+const SEVERITY_SERIES = [
+  { severity: 3, label: 'Rated serious', tone: 'caution', texture: 'solid' },
+  { severity: 2, label: 'Rated moderate', tone: 'caution', texture: 'hatched' },
+  { severity: 1, label: 'Rated minor', tone: 'caution', texture: 'outlined' },
+] as const;
+
+export function calculateIncidentFigures({ records, dateRange }: Dataset, context: FigureContext): TopicFigures {
+  const items = listFigureItems('incident', records.incident);
+  if (items.length === 0) return NO_FIGURES;
+  const noun = 'logged incident';
+  const dayCount = countDaysBetween(dateRange.startDate, dateRange.endDate) + 1;
+  const detail = `on ${new Set(items.map(({ date }) => date)).size} of ${formatCount(dayCount, 'day')}`;
+  const series = SEVERITY_SERIES.map(({ severity, ...appearance }) => ({
+    ...appearance,
+    items: items.filter(({ record }) => record.severity === severity),
+  }));
+  return {
+    figures: [
+      { label: 'Incidents logged', value: String(items.length), detail, fraction: null, items },
+      ...series.map((group) => buildCountFigure(group.label, group.items, { count: items.length, noun })),
+    ],
+    breakdowns: [
+      buildCountBreakdown('Categories', items, noun, ({ category }) => [INCIDENT_CATEGORIES[category].label]),
+    ],
+    charts: [buildFigureChart({ subject: 'Incidents', series }, dateRange, context)],
+  };
+}
+
+export function calculateExchangeFigures({ records, dateRange }: Dataset, context: FigureContext): TopicFigures {
+  const items = listFigureItems('exchange', records.exchange);
+  if (items.length === 0) return NO_FIGURES;
+  const denominator = { count: items.length, noun: 'logged exchange' };
+  const onTimeItems = items.filter(({ record }) => record.responsibleParent === null);
+  const parentGroups = PARENTS.map((parent) => ({
+    ...PARENT_SERIES_STYLES[parent],
+    name: context.names[parent],
+    items: items.filter(({ record }) => record.responsibleParent === parent),
+  }));
+  const lateFigures = parentGroups.map((group) => {
+    const lateItems = group.items.filter(({ record }) => !record.noShow);
+    const medianMinutes = calculateMedian(lateItems.map(({ record }) => record.lateMinutes));
+    const note = medianMinutes === null ? '' : `median ${formatDuration(medianMinutes)}`;
+    return buildCountFigure(`${group.name} late`, lateItems, denominator, note);
+  });
+  const noShowFigures = parentGroups.map((group) => {
+    const noShowItems = group.items.filter(({ record }) => record.noShow);
+    return buildCountFigure(`${group.name} did not come`, noShowItems, denominator);
+  });
+  const series = [
+    ...parentGroups.map(({ name, ...group }) => ({ ...group, label: `${name} late or absent` })),
+    { ...REMAINDER_SERIES_STYLE, label: 'On time', items: onTimeItems },
+  ];
+  return {
+    figures: [buildCountFigure('On time', onTimeItems, denominator), ...lateFigures, ...noShowFigures],
+    breakdowns: [buildCountBreakdown('Child’s condition', items, denominator.noun, (record) => record.childCondition)],
+    charts: [buildFigureChart({ subject: 'Exchanges', series }, dateRange, context)],
+  };
+}
+
+/** Returns an empty list when none of `items` has a reply. */
+function buildResponseFigures(label: string, items: FigureItem<'communication'>[]): Figure[] {
+  const repliedItems = items.filter(({ record }) => record.responseMinutes !== null);
+  const medianMinutes = calculateMedian(repliedItems.map(({ record }) => record.responseMinutes ?? 0));
+  if (medianMinutes === null) return [];
+  const detail = `for the ${repliedItems.length} of ${items.length} with a reply time logged`;
+  return [{ label, value: formatDuration(medianMinutes), detail, fraction: null, items: repliedItems }];
+}
+
+export function calculateCommunicationFigures({ records, dateRange }: Dataset, context: FigureContext): TopicFigures {
+  const items = listFigureItems('communication', records.communication);
+  if (items.length === 0) return NO_FIGURES;
+  const noun = 'logged communication';
+  const flaggedItems = items.filter(({ record }) => record.redFlags.length > 0);
+  const unflaggedItems = items.filter(({ record }) => record.redFlags.length === 0);
+  const ignoredItems = items.filter(({ record }) => record.channel === 'messageIgnored');
+  const channelGroups = groupByLabel(items, ({ record }) => [CHANNEL_LABELS[record.channel]]);
+  const series = [
+    { tone: 'caution', texture: 'solid', label: 'With a red flag', items: flaggedItems } as const,
+    { ...REMAINDER_SERIES_STYLE, label: 'No red flag', items: unflaggedItems },
+  ];
+  return {
+    figures: [
+      ...buildResponseFigures('Median response time', items),
+      buildCountFigure('With a red flag', flaggedItems, { count: items.length, noun }),
+      buildCountFigure('Logged as ignored', ignoredItems, { count: items.length, noun }),
+    ],
+    breakdowns: [
+      {
+        title: 'Median response time by channel',
+        figures: channelGroups.flatMap(([label, group]) => buildResponseFigures(label, group)),
+      },
+      buildCountBreakdown('Red flags', items, noun, (record) => record.redFlags),
+      buildCountBreakdown('Tone', items, noun, (record) => record.tone),
+      buildCountBreakdown('Topics', items, noun, (record) => record.topic),
+    ],
+    charts: [buildFigureChart({ subject: 'Communications', series }, dateRange, context)],
+  };
+}
