@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path';
 
 import { chromium, type Browser } from '@playwright/test';
 
-import type { PageLayout } from '../../src/platform/PdfRenderer';
+import type { PageLayout } from '../../src/domain/reports/pageLayout';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 

@@ -3,7 +3,7 @@ import { json } from 'node:stream/consumers';
 
 import type { Browser } from '@playwright/test';
 
-import type { PageLayout } from '../../src/platform/PdfRenderer';
+import type { PageLayout } from '../../src/domain/reports/pageLayout';
 import { launchChromium, printHtml } from './chromium';
 import { getPrintServerPort } from './ports';
 

@@ -1,11 +1,9 @@
-/** All lengths are PDF points. */
-export type PageLayout = {
-  width: number;
-  height: number;
-  margins: { top: number; right: number; bottom: number; left: number };
-};
+import type { PageLayout } from '../domain/reports/pageLayout';
 
 export type PdfRenderer = {
-  /** `html` must be self-contained, and must repeat `layout.margins` in an `@page` rule. */
+  /**
+   * `html` must be self-contained, and must repeat `layout.margins` in an `@page` rule. Calls must not overlap, and
+   * the promise may never settle.
+   */
   renderPdf(html: string, layout: PageLayout): Promise<Uint8Array>;
 };

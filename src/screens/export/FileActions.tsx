@@ -7,8 +7,8 @@ import { showToast } from '../../stores/toastStore';
 
 type FileActionsProps = {
   file: SharedFile;
-  /** Called after Share or Save, unless the platform reported that the user canceled. */
-  onDelivered?(): unknown;
+  /** Called after Share or Save. `unknown` means that the platform does not report whether the user canceled. */
+  onDelivered?(outcome: 'saved' | 'unknown'): unknown;
 };
 
 /** The Save and Share buttons of a generated file. A failure of either shows an error toast. */
@@ -18,12 +18,12 @@ export function FileActions({ file, onDelivered }: FileActionsProps): ReactEleme
   async function saveFile(): Promise<void> {
     const outcome = await shareSheet.saveFile(file);
     if (outcome === 'saved') showToast('File saved');
-    if (outcome !== 'canceled') await onDelivered?.();
+    if (outcome !== 'canceled') await onDelivered?.(outcome);
   }
 
   async function shareFile(): Promise<void> {
     await shareSheet.shareFile(file);
-    await onDelivered?.();
+    await onDelivered?.('unknown');
   }
 
   return (
