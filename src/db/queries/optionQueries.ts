@@ -1,16 +1,11 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { CustomOption } from '../../domain/options/customOption';
 import type { EntityType } from '../../domain/records';
 import type { DatabaseHandle } from '../Repository';
 import { communications, exchanges, incidents } from '../schema/entryTables';
 import { expenses } from '../schema/moneyTables';
-import { selectRecords } from './recordQueries';
-
-function matchArrayElement(column: SQLiteColumn, label: string): SQL {
-  return sql`exists (select 1 from json_each(${column}) where value = ${label})`;
-}
+import { matchArrayElement, selectRecords } from './recordQueries';
 
 export async function isOptionInUse(
   handle: DatabaseHandle,

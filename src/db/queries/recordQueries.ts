@@ -24,6 +24,18 @@ export function matchAnyValue(column: SQLiteColumn, values: readonly unknown[]):
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
+export function matchArrayElement(column: SQLiteColumn, label: string): SQL {
+  return sql`exists (select 1 from json_each(${column}) where value = ${label})`;
+}
+
+export function matchDateRange(dateColumn: SQLiteColumn, dateRange?: Partial<DateRange> | null): SQL | undefined {
+  return and(
+    dateRange?.startDate ? gte(dateColumn, dateRange.startDate) : undefined,
+    // "U" sorts after the "T" that separates date and time, so the bound includes every instant on endDate.
+    dateRange?.endDate ? lt(dateColumn, `${dateRange.endDate}U`) : undefined,
+  );
+}
+
 function buildEquality(column: SQLiteColumn, value: unknown): SQL | undefined {
   if (value === undefined) return undefined;
   if (value === null) return isNull(column);
@@ -49,9 +61,7 @@ export async function selectRecords<Type extends EntityType>(
       and(
         includeDeleted ? undefined : isNull(getColumn('deletedAt')),
         ...Object.entries(where).map(([field, value]) => buildEquality(getColumn(field), value)),
-        dateRange?.startDate ? gte(dateColumn, dateRange.startDate) : undefined,
-        // "U" sorts after the "T" that separates date and time, so the bound includes every instant on endDate.
-        dateRange?.endDate ? lt(dateColumn, `${dateRange.endDate}U`) : undefined,
+        matchDateRange(dateColumn, dateRange),
         condition,
       ),
     )
