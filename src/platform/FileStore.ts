@@ -18,14 +18,15 @@ export type FileWriter = {
 
 /**
  * App-private files. Every `path` is relative to the data directory, whose absolute location can change.
- * Writes create parent directories, are atomic, and throw DiskFullError when storage is exhausted.
+ * Writes create parent directories, never expose a partial file, and throw DiskFullError when storage is exhausted.
+ * Replacing a file is not atomic: the old one is deleted before the new one appears.
  */
 export type FileStore = {
   readFile(path: string): Promise<Uint8Array>;
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Copies the file at `sourceUri`, which comes from another adapter or from `resolveUri`. */
   importFile(sourceUri: string, path: string): Promise<void>;
-  /** `uri` comes from another adapter or from `resolveUri`. */
+  /** `uri` comes from another adapter or from `resolveUri`. A content URI is copied until `closeFile`. */
   openReader(uri: string): Promise<FileReader>;
   openWriter(path: string): Promise<FileWriter>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
@@ -33,7 +34,7 @@ export type FileStore = {
   deleteFile(path: string): Promise<void>;
   /** Recursive. Does nothing when the directory does not exist. */
   deleteDirectory(path: string): Promise<void>;
-  /** Returns the paths of the files directly in `directoryPath`. */
+  /** Returns the paths of the files in `directoryPath`, which must have no subdirectory. */
   listFiles(directoryPath: string): Promise<string[]>;
   /** Returns null when the file does not exist. */
   getFileSize(path: string): Promise<number | null>;

@@ -6,5 +6,6 @@ export function getDataDirectory(): Directory {
 }
 
 export function getDataFile(path: string): File {
-  return new File(getDataDirectory(), path);
+  // The library leaves `[`, `]` and `^` unescaped in the segments that it joins, and java.net.URI rejects them.
+  return new File(`${getDataDirectory().uri}/${path.split('/').map(encodeURIComponent).join('/')}`);
 }

@@ -1,15 +1,16 @@
-import { Platform } from 'react-native';
-
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
+import { MAX_ATTACHMENT_BYTES } from '../../domain/attachments';
 import { DiskFullError } from '../../domain/errors';
-import type { FileReader, FileStore, FileWriter } from '../FileStore';
+import { TEMPORARY_DIRECTORY, type FileReader, type FileStore, type FileWriter } from '../FileStore';
 import { getDataDirectory, getDataFile } from './dataDirectory';
+import { isLibraryCopy, listLibraryCopyLocations } from './libraryCopies';
 
-const LIBRARY_CACHE_DIRECTORIES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+// Paths.availableDiskSpace includes blocks that the system reserves, so writes fail before it reaches zero.
+const RESERVED_BYTES = 256 * 1024 * 1024;
 
-// The operating system refuses writes before the reported free space reaches zero.
-const RESERVED_BYTES = 16 * 1024 * 1024;
+let documentCopyCount = 0;
 
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -81,8 +82,38 @@ async function openWriter(path: string): Promise<FileWriter> {
   };
 }
 
+/**
+ * Android's `copy` transfers the size that the file descriptor reports. For a document provider that writes to a
+ * pipe that is 0, and the copy succeeds with no content. `bytes` reads the stream, but into memory.
+ */
+async function copyFile(source: File, destination: File): Promise<void> {
+  await source.copy(destination, { overwrite: true });
+  if (destination.size > 0) return;
+  if (source.size > MAX_ATTACHMENT_BYTES) throw new Error(`copy wrote 0 bytes of source.size (${source.size})`);
+  const bytes = await source.bytes();
+  if (bytes.length > 0) destination.write(bytes);
+}
+
+async function importFile(sourceUri: string, path: string): Promise<void> {
+  const source = new File(sourceUri);
+  await runWriteStep(path, source.size, async () => {
+    createParentDirectory(path);
+    await copyFile(source, getPartialFile(path));
+    await commitPartialFile(path);
+  });
+}
+
+async function copyDocument(uri: string): Promise<File> {
+  documentCopyCount += 1;
+  const path = `${TEMPORARY_DIRECTORY}/document-${documentCopyCount}`;
+  await importFile(uri, path);
+  return getDataFile(path);
+}
+
 async function openReader(uri: string): Promise<FileReader> {
-  const file = new File(uri);
+  // A handle on a content URI does not retain its ParcelFileDescriptor, whose finalizer can close it mid-read.
+  const copy = uri.startsWith('content:') ? await copyDocument(uri) : null;
+  const file = copy ?? new File(uri);
   const handle = file.open(FileMode.ReadOnly);
   return {
     byteCount: file.size,
@@ -90,7 +121,10 @@ async function openReader(uri: string): Promise<FileReader> {
       await yieldToEventLoop();
       return handle.readBytes(length);
     },
-    closeFile: async () => handle.close(),
+    async closeFile() {
+      handle.close();
+      if (copy) deleteIfExists(copy);
+    },
   };
 }
 
@@ -106,14 +140,7 @@ export const expoFileStore: FileStore = {
       throw error;
     }
   },
-  async importFile(sourceUri, path) {
-    const source = new File(sourceUri);
-    await runWriteStep(path, source.size, async () => {
-      createParentDirectory(path);
-      await source.copy(getPartialFile(path), { overwrite: true });
-      await commitPartialFile(path);
-    });
-  },
+  importFile,
   openReader,
   openWriter,
   async moveFile(sourcePath, destinationPath) {
@@ -125,7 +152,8 @@ export const expoFileStore: FileStore = {
   async listFiles(directoryPath) {
     const directory = new Directory(getDataDirectory(), directoryPath);
     if (!directory.exists) return [];
-    return directory.list().flatMap((entry) => (entry instanceof File ? `${directoryPath}/${entry.name}` : []));
+    // Directory.list creates a native object for each entry on the JavaScript thread, which is slow for thousands.
+    return (await readDirectoryAsync(directory.uri)).map((name) => `${directoryPath}/${name}`);
   },
   async getFileSize(path) {
     const file = getDataFile(path);
@@ -134,10 +162,10 @@ export const expoFileStore: FileStore = {
   getAvailableBytes: async () => Paths.availableDiskSpace,
   resolveUri: async (path) => getDataFile(path).uri,
   async releaseExternalFile(uri) {
-    // iOS pickers always return a copy. On Android, a URI outside the cache directory is the user's original.
-    if (Platform.OS === 'ios' || uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
+    const file = new File(uri);
+    if (isLibraryCopy(file)) deleteIfExists(file);
   },
   async clearLibraryCaches() {
-    for (const name of LIBRARY_CACHE_DIRECTORIES) deleteIfExists(new Directory(Paths.cache, name));
+    for (const entry of listLibraryCopyLocations()) deleteIfExists(entry);
   },
 };

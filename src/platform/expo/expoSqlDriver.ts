@@ -8,7 +8,8 @@ export const DATABASE_NAME = 'evenkeel.db';
 export function createExpoSqlDriver(directoryUri?: string): SqlDriver {
   return {
     async openConnection() {
-      const database = await openDatabaseAsync(DATABASE_NAME, undefined, directoryUri);
+      // A cached connection would share its transaction with an earlier repository that is still closing.
+      const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }, directoryUri);
       return {
         async executeStatement(sql, parameters) {
           const statement = await database.prepareAsync(sql);

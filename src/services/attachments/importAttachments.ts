@@ -9,6 +9,7 @@ import { getFileExtension } from '../../domain/fileNames';
 import { formatByteCount } from '../../domain/text';
 import { getCurrentInstant } from '../../platform/Clock';
 import type { PickedFile } from '../../platform/FilePicker';
+import type { FileStore } from '../../platform/FileStore';
 import type { Services } from '../Services';
 
 const THUMBNAIL_SIZE_PX = 320;
@@ -16,6 +17,11 @@ const THUMBNAIL_SIZE_PX = 320;
 type ImageFields = Pick<AttachmentFile, 'thumbnailUri' | 'width' | 'height'>;
 
 const NO_IMAGE_FIELDS: ImageFields = { thumbnailUri: null, width: null, height: null };
+
+/** Never rejects: a copy that cannot be deleted now is removed by `clearLibraryCaches` at the next start-up. */
+function releaseCopy(fileStore: FileStore, uri: string): Promise<void> {
+  return fileStore.releaseExternalFile(uri).catch(() => undefined);
+}
 
 /** Stores a square thumbnail: the center of a landscape image, or the top of a portrait one. */
 async function createThumbnail(
@@ -32,7 +38,7 @@ async function createThumbnail(
   const thumbnail = await image
     .encodeJpeg({ region, maxWidth: THUMBNAIL_SIZE_PX, quality: 0.7 })
     .finally(image.releaseImage);
-  await fileStore.importFile(thumbnail.uri, thumbnailUri).finally(() => fileStore.releaseExternalFile(thumbnail.uri));
+  await fileStore.importFile(thumbnail.uri, thumbnailUri).finally(() => releaseCopy(fileStore, thumbnail.uri));
   return { thumbnailUri, width, height };
 }
 
@@ -74,7 +80,8 @@ async function importAttachment(services: Services, file: PickedFile, fileName: 
       ...imageFields,
     };
   } catch (error) {
-    await fileStore.deleteFile(fileUri);
+    // A failed deletion must not replace `error`. Start-up removes the orphan.
+    await fileStore.deleteFile(fileUri).catch(() => undefined);
     throw error;
   }
 }
@@ -106,8 +113,7 @@ export async function importAttachments(
     } catch (error) {
       errorMessages.push(describeImportError(error, fileName));
     }
-    // A copy that cannot be deleted now is removed by clearLibraryCaches at the next start-up.
-    await services.fileStore.releaseExternalFile(file.uri).catch(() => undefined);
+    await releaseCopy(services.fileStore, file.uri);
   }
   return { files, errorMessages };
 }
