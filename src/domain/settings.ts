@@ -13,6 +13,8 @@ export type Settings = {
   caseNumber: string;
   /** `auditSequence` is the last audit event that the backup contains. */
   lastBackup: { createdAt: Instant; auditSequence: number } | null;
+  /** True from the commit of Delete all until its files, secrets, notifications and free pages are gone too. */
+  isDeleteAllPending: boolean;
 };
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -25,4 +27,5 @@ export const DEFAULT_SETTINGS: Settings = {
   caseName: '',
   caseNumber: '',
   lastBackup: null,
+  isDeleteAllPending: false,
 };

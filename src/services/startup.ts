@@ -1,9 +1,9 @@
 import { openRepository } from '../db/openRepository';
 import { ATTACHMENTS_DIRECTORY } from '../domain/attachments';
-import { TEMPORARY_DIRECTORY } from '../platform/FileStore';
 import type { PlatformAdapters } from '../platform/PlatformAdapters';
-import { deleteOrphanFiles } from './attachments/attachmentFiles';
+import { deleteUnreferencedFiles } from './attachments/attachmentFiles';
 import { importAttachments } from './attachments/importAttachments';
+import { completeDeleteAll } from './deleteAll';
 import { listDrafts, saveDraft } from './drafts';
 import type { Services } from './Services';
 
@@ -20,9 +20,16 @@ async function recoverPendingFiles(services: Services): Promise<void> {
   await saveDraft(services, { ...draft, formValues: { ...draft.formValues, attachments } });
 }
 
+/** With attachments present, an empty database is a damaged one. Creating it would make them all orphans. */
+async function assertNoAttachments({ fileStore }: PlatformAdapters): Promise<void> {
+  const fileCount = (await fileStore.listFiles(ATTACHMENTS_DIRECTORY)).length;
+  if (fileCount > 0) throw new Error(`The database is missing or empty, but ${fileCount} attachment files exist`);
+}
+
 /** Runs the steps that must finish before the first screen. Rejects only when the database cannot be opened. */
 export async function openServices(adapters: PlatformAdapters): Promise<Services> {
-  const services = { ...adapters, repository: await openRepository(adapters) };
+  const services = { ...adapters, repository: await openRepository(adapters, () => assertNoAttachments(adapters)) };
+  await completeDeleteAll(services).catch(() => undefined);
   await recoverPendingFiles(services).catch(() => undefined);
   return services;
 }
@@ -32,10 +39,5 @@ export async function openServices(adapters: PlatformAdapters): Promise<Services
  * A failed step is retried at the next start-up.
  */
 export async function deleteStaleFiles(services: Services): Promise<void> {
-  const { fileStore } = services;
-  await Promise.allSettled([
-    fileStore.listFiles(ATTACHMENTS_DIRECTORY).then((paths) => deleteOrphanFiles(services, paths)),
-    fileStore.deleteDirectory(TEMPORARY_DIRECTORY),
-    fileStore.clearLibraryCaches(),
-  ]);
+  await deleteUnreferencedFiles(services).catch(() => undefined);
 }

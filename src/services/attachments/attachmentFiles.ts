@@ -2,8 +2,14 @@ import { selectAttachmentPaths } from '../../db/queries/attachmentQueries';
 import { selectDrafts } from '../../db/queries/draftQueries';
 import { selectRecords, selectRequiredRecord } from '../../db/queries/recordQueries';
 import { patchRecord } from '../../db/writeRecord';
-import { listAttachmentPaths, type Attachment, type AttachmentFile } from '../../domain/attachments';
+import {
+  ATTACHMENTS_DIRECTORY,
+  listAttachmentPaths,
+  type Attachment,
+  type AttachmentFile,
+} from '../../domain/attachments';
 import { sanitizeFileName } from '../../domain/fileNames';
+import { waitForAll } from '../../domain/waitForAll';
 import { TEMPORARY_DIRECTORY } from '../../platform/FileStore';
 import type { Services } from '../Services';
 
@@ -39,6 +45,16 @@ export function deleteOrphanFiles({ repository, fileStore }: Services, candidate
     ]);
     for (const path of candidatePaths) if (!referencedPaths.has(path)) await fileStore.deleteFile(path);
   });
+}
+
+/** Deletes every orphan attachment file, temporary file and library copy. No import or export may be in progress. */
+export function deleteUnreferencedFiles(services: Services): Promise<void> {
+  const { fileStore } = services;
+  return waitForAll([
+    fileStore.listFiles(ATTACHMENTS_DIRECTORY).then((paths) => deleteOrphanFiles(services, paths)),
+    fileStore.deleteDirectory(TEMPORARY_DIRECTORY),
+    fileStore.clearLibraryCaches(),
+  ]);
 }
 
 /** Offers a copy of `file`, under its original name, to other apps. Call `deleteSharedAttachment` afterwards. */
