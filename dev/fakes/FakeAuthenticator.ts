@@ -1,12 +1,16 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Authenticator } from '../../src/platform/Authenticator';
+import type { AuthenticationResult, Authenticator } from '../../src/platform/Authenticator';
 import { createFakeStore, type FakeStorage } from './createFakeStore';
 
-type AuthenticatorState = { result: 'success' | 'failure' | 'notEnrolled' };
+/** With the `result` value `manual`, a prompt stays open until `answerPrompt` is called. */
+type AuthenticatorState = { result: AuthenticationResult | 'manual' };
+
+type PromptState = { promptCount: number; resolvePrompt: ((result: AuthenticationResult) => void) | null };
 
 export class FakeAuthenticator implements Authenticator {
   readonly store: StoreApi<AuthenticatorState>;
+  readonly promptStore = createFakeStore<PromptState>('prompt', { promptCount: 0, resolvePrompt: null }, undefined);
 
   constructor(storage?: FakeStorage) {
     this.store = createFakeStore<AuthenticatorState>('authenticator', { result: 'success' }, storage);
@@ -16,7 +20,16 @@ export class FakeAuthenticator implements Authenticator {
     return this.store.getState().result !== 'notEnrolled';
   }
 
-  async authenticateUser(): Promise<AuthenticatorState['result']> {
-    return this.store.getState().result;
+  async authenticateUser(): Promise<AuthenticationResult> {
+    // As on a device, a new prompt cancels an open one.
+    this.answerPrompt('failure');
+    this.promptStore.setState(({ promptCount }) => ({ promptCount: promptCount + 1 }));
+    const { result } = this.store.getState();
+    return result === 'manual' ? new Promise((resolvePrompt) => this.promptStore.setState({ resolvePrompt })) : result;
+  }
+
+  answerPrompt(result: AuthenticationResult): void {
+    this.promptStore.getState().resolvePrompt?.(result);
+    this.promptStore.setState({ resolvePrompt: null });
   }
 }

@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { useReminderReconciliation } from '../hooks/useReminderReconciliation';
+import { LockGate } from '../screens/lock/LockGate';
 import { NavigationRoot } from './NavigationRoot';
 
 /** A change of `generation` remounts every screen, because the data behind them was replaced. */
 export function AppShell({ generation }: { generation: number }): ReactElement {
-  return <NavigationRoot key={generation} />;
+  useReminderReconciliation();
+  return (
+    <LockGate>
+      <NavigationRoot key={generation} />
+    </LockGate>
+  );
 }

@@ -7,6 +7,7 @@ import { DialogHost, InertView, ToastHost } from '../components';
 import { useAppTheme } from '../context/AppThemeContext';
 import { useDialogStore } from '../stores/dialogStore';
 import { useSheetStore } from '../stores/sheetStore';
+import { ReminderTapHandler } from './ReminderTapHandler';
 import { StackNavigator } from './StackNavigator';
 
 /** The screens with their overlays, from back to front: sheets, the toast, the dialog. */
@@ -37,6 +38,7 @@ export function NavigationRoot(): ReactElement {
           <InertView isInert={isSheetOpen}>
             <StackNavigator />
           </InertView>
+          <ReminderTapHandler />
         </BottomSheetModalProvider>
         <ToastHost />
       </InertView>

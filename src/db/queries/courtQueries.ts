@@ -12,6 +12,10 @@ export type CourtEventCursor = Pick<CourtEvent, 'startsAt' | 'id'>;
 // Must equal the expression of the courtEventsByEpoch index.
 const startEpoch = sql`unixepoch(${courtEvents.startsAt})`;
 
+export function selectUpcomingCourtEvents(handle: DatabaseHandle, now: Instant): Promise<CourtEvent[]> {
+  return selectRecords(handle, 'courtEvent', { condition: sql`${startEpoch} >= unixepoch(${truncateToMinute(now)})` });
+}
+
 /** Returns the undeleted events of `period`, ordered by their distance in epoch time from `now`. */
 export async function selectCourtEventPage(
   handle: DatabaseHandle,

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { countDaysBetween, countMinutesBetween, type Instant, type LocalDate } from '../dates';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  countMinutesBetween,
+  createInstant,
+  type Instant,
+  type LocalDate,
+} from '../dates';
 import type { RecordDefinition, Stored } from '../recordDefinition';
 import { formatCount, formatDuration } from '../text';
 import { createKeySchema, instantSchema, textSchema } from '../validation';
@@ -45,9 +52,18 @@ const courtEventSchema = courtEventFormSchema.extend({ notificationIds: z.array(
 
 export type CourtEvent = Stored<typeof courtEventSchema>;
 
+export function createDefaultCourtEventFields(today: LocalDate, timeZone: string): CourtEventFields {
+  const startsAt = createInstant(addDaysToDate(today, 1), '09:00', timeZone);
+  return { type: 'hearing', title: '', startsAt, location: '', notes: '', reminderOffsetsMin: [] };
+}
+
 /** An event is upcoming until the end of the minute in which it starts. */
-export function isUpcoming(event: Pick<CourtEvent, 'startsAt'>, now: Instant): boolean {
+export function isUpcoming(event: CourtEvent, now: Instant): boolean {
   return countMinutesBetween(now, event.startsAt) >= 0;
+}
+
+export function needsReminders(event: CourtEvent, now: Instant): boolean {
+  return event.reminderOffsetsMin.length > 0 && isUpcoming(event, now);
 }
 
 export function formatReminderOffset(offsetMin: number): string {

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ListRow, Pill, Row } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import { useServices } from '../../context/ServicesContext';
-import { courtEventDefinition, isUpcoming, type CourtEvent } from '../../domain/court/courtEvent';
+import { courtEventDefinition, needsReminders, type CourtEvent } from '../../domain/court/courtEvent';
 import { getCurrentInstant } from '../../platform/Clock';
 import { useReminderStore } from '../../stores/reminderStore';
 import { SPACING } from '../../theme';
@@ -20,7 +20,7 @@ export function CourtEventRow({ event, onPress }: { event: CourtEvent; onPress?(
   const navigation = useNavigation();
   const { formatter, today } = useProfile();
   const now = getCurrentInstant(useServices().clock);
-  const areRemindersOff = useReminderStore((state) => state.areRemindersOff);
+  const areRemindersOff = useReminderStore((state) => state.offReason !== null);
   return (
     <ListRow
       icon={COURT_EVENT_ICONS[event.type]}
@@ -30,7 +30,7 @@ export function CourtEventRow({ event, onPress }: { event: CourtEvent; onPress?(
       pill={getCountdownPill(event, now)}
       onPress={onPress ?? (() => navigation.navigate('CourtEventDetail', { recordId: event.id }))}
     >
-      {areRemindersOff && event.reminderOffsetsMin.length > 0 && isUpcoming(event, now) && (
+      {areRemindersOff && needsReminders(event, now) && (
         <Row style={styles.badge}>
           <Pill label="Reminders off" tone="caution" />
         </Row>

@@ -1,4 +1,7 @@
 import type { ScreenMap } from '../../navigation/routeTypes';
+import { CourtEventDetailScreen } from './CourtEventDetailScreen';
+import { CourtEventFormScreen } from './CourtEventFormScreen';
+import { CourtEventListScreen } from './CourtEventListScreen';
 
 export type CourtRoutes = {
   CourtEventList: undefined;
@@ -6,4 +9,8 @@ export type CourtRoutes = {
   CourtEventForm: { recordId: string } | undefined;
 };
 
-export const COURT_SCREENS: ScreenMap<CourtRoutes> = {};
+export const COURT_SCREENS: ScreenMap<CourtRoutes> = {
+  CourtEventList: CourtEventListScreen,
+  CourtEventDetail: CourtEventDetailScreen,
+  CourtEventForm: CourtEventFormScreen,
+};

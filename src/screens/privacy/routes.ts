@@ -1,5 +1,6 @@
 import type { ScreenMap } from '../../navigation/routeTypes';
+import { PrivacyScreen } from './PrivacyScreen';
 
-export type PrivacyRoutes = { Privacy: undefined; DeleteAll: undefined };
+export type PrivacyRoutes = { Privacy: undefined };
 
-export const PRIVACY_SCREENS: ScreenMap<PrivacyRoutes> = {};
+export const PRIVACY_SCREENS: ScreenMap<PrivacyRoutes> = { Privacy: PrivacyScreen };
