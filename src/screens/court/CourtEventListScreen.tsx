@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ChipGroup, listChoices, PagedList, Screen, StatusMessage } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import { COURT_PERIOD_LABELS, type CourtEvent, type CourtPeriod } from '../../domain/court/courtEvent';
+import { useOnResume } from '../../hooks/useOnResume';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { listCourtEvents, type CourtEventCursor } from '../../services/court/courtEvents';
@@ -18,6 +19,7 @@ export function CourtEventListScreen({ navigation }: ScreenProps<'CourtEventList
     (services, page) => listCourtEvents(services, period, page),
     { key: [period, today], topics: ['courtEvent'] },
   );
+  useOnResume(query.reloadData);
   const openForm = (): void => navigation.navigate('CourtEventForm');
 
   const header = (

@@ -10,7 +10,6 @@ import { SPACING } from '../../theme';
 /** Without `isLocked` it shows only the logo, as the cover of an app that is not active. */
 export function LockScreen({ isLocked }: { isLocked: boolean }): ReactElement {
   const services = useServices();
-  // The system refuses a prompt from an app that is not active.
   const shouldPrompt = useLockStore((state) => state.isPromptDue && state.inactiveSince === null);
   const hasFailed = useLockStore((state) => !state.isPromptDue && state.openPromptCount === 0);
 
@@ -18,7 +17,10 @@ export function LockScreen({ isLocked }: { isLocked: boolean }): ReactElement {
   useHardwareBack(() => BackHandler.exitApp());
   // The keyboard is drawn above every view, and its suggestions reveal the typed text.
   useEffect(() => Keyboard.dismiss(), [isLocked]);
-  useEffect(() => void (shouldPrompt && unlockApp(services)), [shouldPrompt, services]);
+  useEffect(() => {
+    // The system refuses a prompt from an inactive app. At launch this effect runs before the store knows the state.
+    if (shouldPrompt && services.appLifecycle.getState() === 'active') void unlockApp(services);
+  }, [shouldPrompt, services]);
 
   return (
     <View testID="lock-screen" style={StyleSheet.absoluteFill}>
