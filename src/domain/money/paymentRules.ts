@@ -21,7 +21,7 @@ export class ExpenseRepaidError extends UserError {
 
   constructor(payment: Payment, formatter: Formatter) {
     super(`status must be paid while payment ${payment.id} completes expense ${payment.expenseId}`, {
-      userMessage: `This expense is repaid in full. To reopen it, delete ${describePayment(payment, formatter)}.`,
+      userMessage: `This expense is repaid in full. Reopening it deletes ${describePayment(payment, formatter)}.`,
       fieldName: 'status',
     });
     this.name = 'ExpenseRepaidError';

@@ -14,11 +14,15 @@ function getDueDate({ frequency, firstDueDate, secondDayOfMonth }: SupportOrderI
   return getMonthlyDate(firstDueDate, monthCount + (secondDayOfMonth < firstDay ? 1 : 0), secondDayOfMonth);
 }
 
+/** Returns the amount of an installment that is due on `date`. */
+export function getOrderAmount(order: SupportOrderInput, date: LocalDate): number {
+  return (order.amountChanges.filter(({ effectiveFrom }) => effectiveFrom <= date).at(-1) ?? order).amountMinor;
+}
+
 /** Returns the installment at zero-based `index`, regardless of `order.endDate`. */
 export function getInstallment(order: SupportOrderInput, index: number): ScheduledInstallment {
   const dueDate = getDueDate(order, index);
-  const change = order.amountChanges.filter(({ effectiveFrom }) => effectiveFrom <= dueDate).at(-1);
-  return { dueDate, dueMinor: (change ?? order).amountMinor };
+  return { dueDate, dueMinor: getOrderAmount(order, dueDate) };
 }
 
 /** Counts the installments due on or before `date`, by binary search over their indexes. */

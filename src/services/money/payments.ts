@@ -3,21 +3,26 @@ import { selectRecord, selectRecords, selectRequiredRecord } from '../../db/quer
 import type { DatabaseHandle } from '../../db/Repository';
 import { setRecordDeleted, writeRecord } from '../../db/writeRecord';
 import type { AttachmentFile } from '../../domain/attachments';
+import type { LocalDate } from '../../domain/dates';
 import { UserError } from '../../domain/errors';
 import { createFormatter, type Formatter } from '../../domain/formatter';
 import {
   allocateTransfer,
   calculateRemainder,
+  expenseDefinition,
   getDebt,
   getPaymentTerms,
   listDebts,
   paymentInputSchema,
+  supportOrderDefinition,
   type Payment,
   type PaymentInput,
   type PaymentTerms,
 } from '../../domain/money';
 import { assertSameTerms, assertWithinRemainder } from '../../domain/money/paymentRules';
+import { getOrderAmount } from '../../domain/money/supportSchedule';
 import { parseInput } from '../../domain/validation';
+import { getCurrentDate } from '../../platform/Clock';
 import type { Services } from '../Services';
 import { reconcileExpense, selectRequiredAccount } from './settlement';
 
@@ -26,23 +31,52 @@ export type PaymentTarget = Partial<Pick<Payment, 'expenseId' | 'supportOrderId'
 
 type PaymentWrite<Fields> = { id: string; fields: PaymentInput & Fields; attachments?: AttachmentFile[] };
 
-/** Returns the terms of the payment's target. Throws when the target is deleted or cannot take `amountMinor`. */
-async function validateTarget(
+export type TargetSummary = PaymentTerms & {
+  title: string;
+  /** The remainder of an expense, or the installment amount of a support order. */
+  expectedMinor: number;
+};
+
+/** The payment `id` does not count toward the remainder. Throws when the target is deleted. */
+async function selectTargetSummary(
   handle: DatabaseHandle,
-  { id, expenseId, supportOrderId, amountMinor }: PaymentTarget & Pick<Payment, 'id' | 'amountMinor'>,
-  formatter: Formatter,
-): Promise<PaymentTerms> {
+  { id, expenseId, supportOrderId, date }: PaymentTarget & { id?: string; date: LocalDate },
+): Promise<TargetSummary> {
   if (expenseId) {
     const { expense, payments } = await selectRequiredAccount(handle, expenseId);
     const otherPayments = payments.filter((payment) => payment.id !== id);
-    assertWithinRemainder({ ...expense, amountMinor }, calculateRemainder(expense, otherPayments), formatter);
-    return getPaymentTerms(expense);
+    const expectedMinor = calculateRemainder(expense, otherPayments);
+    return { ...getPaymentTerms(expense), title: expenseDefinition.getTitle(expense), expectedMinor };
   }
   const [order] = await selectRecords(handle, 'supportOrder', { where: { id: supportOrderId ?? '' } });
-  if (order) return { payer: order.payer, currency: order.currency };
-  throw new UserError(`No undeleted support order has id ${supportOrderId}`, {
-    userMessage: 'This support order was deleted.',
-  });
+  if (!order) {
+    throw new UserError(`No undeleted support order has id ${supportOrderId}`, {
+      userMessage: 'This support order was deleted.',
+    });
+  }
+  const { payer, currency } = order;
+  return { payer, currency, title: supportOrderDefinition.getTitle(order), expectedMinor: getOrderAmount(order, date) };
+}
+
+/** Returns the terms of the payment's target. Throws when it is an expense with less than `amountMinor` left. */
+async function validateTarget(
+  handle: DatabaseHandle,
+  payment: PaymentTarget & PaymentInput & { id: string },
+  formatter: Formatter,
+): Promise<PaymentTerms> {
+  const { payer, currency, expectedMinor } = await selectTargetSummary(handle, payment);
+  if (payment.expenseId) assertWithinRemainder({ ...payment, currency }, expectedMinor, formatter);
+  return { payer, currency };
+}
+
+export function getTargetSummary(
+  { repository, clock }: Services,
+  target: PaymentTarget,
+  editedPaymentId?: string,
+): Promise<TargetSummary> {
+  return repository.runQuery((handle) =>
+    selectTargetSummary(handle, { ...target, id: editedPaymentId, date: getCurrentDate(clock) }),
+  );
 }
 
 /** Creates or edits a payment, then marks its expense paid or reopens it. An edit cannot change the target. */

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { FormCard, FormScreen, OptionalRecordLoader, QueryContent, Screen } from '../../components';
+import { useProfile } from '../../context/ProfileContext';
+import { useServices } from '../../context/ServicesContext';
+import type { RecordDetail } from '../../domain/history';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import type { ScreenProps } from '../../navigation/routeTypes';
+import { getTargetSummary, savePayment, type PaymentTarget, type TargetSummary } from '../../services/money';
+import { AmountField } from './AmountFields';
+import { describePaymentDirection } from './moneyAppearance';
+import { PaymentFields } from './PaymentFields';
+import { usePaymentForm } from './usePaymentForm';
+
+export function PaymentFormScreen({ route }: ScreenProps<'PaymentForm'>): ReactElement {
+  const { recordId, ...target } = route.params;
+  const query = useServiceQuery((services) => getTargetSummary(services, target, recordId), {
+    key: route.params,
+    topics: [],
+  });
+  const summary = query.data;
+  if (!summary) {
+    return (
+      <Screen title="Payment">
+        <QueryContent query={query}>{() => null}</QueryContent>
+      </Screen>
+    );
+  }
+  return (
+    <OptionalRecordLoader entityType="payment" recordId={recordId}>
+      {(existing) => <PaymentForm target={target} summary={summary} existing={existing} />}
+    </OptionalRecordLoader>
+  );
+}
+
+type PaymentFormProps = { target: PaymentTarget; summary: TargetSummary; existing: RecordDetail<'payment'> | null };
+
+function PaymentForm({ target, summary, existing }: PaymentFormProps): ReactElement {
+  const services = useServices();
+  const { formatter, names } = useProfile();
+  const form = usePaymentForm({
+    terms: summary,
+    initialMinor: summary.expectedMinor,
+    existing,
+    onSave: (submission) => savePayment(services, { ...submission, fields: { ...submission.fields, ...target } }),
+  });
+  const hint = target.expenseId
+    ? `Enter all or part of ${formatter.formatMoney(summary.expectedMinor, summary.currency)}.`
+    : `In ${summary.currency}. It goes to the oldest unpaid installment first, and any extra carries forward.`;
+
+  return (
+    <FormScreen form={form} saveLabel="Save payment">
+      <FormCard heading={{ overline: describePaymentDirection(summary.payer, names), title: summary.title }}>
+        <AmountField control={form.control} name="amountMinor" label="Amount" hint={hint} />
+      </FormCard>
+      <PaymentFields form={form} />
+    </FormScreen>
+  );
+}
