@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { ATTACHMENTS_DIRECTORY, MAX_ATTACHMENT_BYTES } from '../attachments';
-import { instantSchema } from '../validation';
+import { createKeySchema, instantSchema } from '../validation';
 
 export const MANIFEST_MEMBER = 'manifest.json';
 export const FILE_PROBLEMS_MEMBER = 'problems.json';
@@ -35,12 +35,17 @@ export const manifestSchema = z.object({
 
 export type BackupManifest = z.output<typeof manifestSchema>;
 
+export const FILE_PROBLEM_LABELS = {
+  damaged: 'Damaged, included as it was found',
+  missing: 'Missing or unreadable, not included',
+  thumbnailMissing: 'Its small preview is missing',
+};
+
 export const fileProblemsSchema = z.array(
   z.object({
     path: z.string(),
     fileName: z.string(),
-    /** A `damaged` file is in the backup as it was found. The other kinds are absent from it. */
-    kind: z.enum(['damaged', 'missing', 'thumbnailMissing']),
+    kind: createKeySchema(FILE_PROBLEM_LABELS),
   }),
 );
 

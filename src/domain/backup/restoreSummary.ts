@@ -2,11 +2,12 @@ import type { EntityType } from '../records';
 import { formatCount } from '../text';
 import type { BackupManifest } from './backupContents';
 
-type RecordCounts = BackupManifest['recordCounts'];
+export type RecordCounts = BackupManifest['recordCounts'];
 
 /** What a restore would replace. */
 export type ExistingData = {
   recordCounts: RecordCounts;
+  /** The number of drafts that the backup does not hold. */
   draftCount: number;
   /** The length of the audit chain. */
   changeCount: number;

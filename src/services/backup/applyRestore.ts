@@ -15,7 +15,7 @@ import { deleteOrphanFiles } from '../attachments/attachmentFiles';
 import type { Services } from '../Services';
 import { convertToLastBackup } from './backupStatus';
 import { createPhaseReporter, type PhaseReporter } from './createPhaseReporter';
-import { getStoredRecoveryKey, storeRecoveryKey } from './recoveryKeys';
+import { getActiveRecoveryKey, storeRecoveryKey } from './recoveryKeys';
 import { discardRestore, type StagedRestore } from './stageRestore';
 
 // Drivers report the SQLite result code only in the message.
@@ -94,11 +94,6 @@ async function installFiles(
   }
 }
 
-/** A stored key is never replaced, because it may be the only copy of the key to earlier backups. */
-async function adoptRecoveryKey(services: Services, recoveryKey: string): Promise<void> {
-  if ((await getStoredRecoveryKey(services)) === null) await storeRecoveryKey(services, recoveryKey);
-}
-
 /**
  * Replaces all data with `staged` in one transaction, and discards the staging directory in any case. Files are added
  * before the commit and deleted after it, so an interruption leaves either the old or the new state complete.
@@ -109,12 +104,14 @@ export async function applyRestore(
   control: TaskControl = {},
 ): Promise<void> {
   const { repository, fileStore, authenticator } = services;
+  let activeKey: string | null;
   try {
+    activeKey = await getActiveRecoveryKey(services);
     const canLock = await authenticator.isEnrolled();
     await repository.runTransaction(async (transaction) => {
       const existingFiles = await selectReferencedFiles(transaction);
       const existingSettings = await selectSettings(transaction);
-      await replaceTables(services, transaction, staged, createPhaseReporter(control, 'Restoring records', 0, 0.5));
+      await replaceTables(services, transaction, staged, createPhaseReporter(control, 'Restoring records…', 0, 0.5));
 
       const restoredSettings = await selectSettings(transaction);
       // A restore never turns this phone's lock off, and turns it on only where it can be opened.
@@ -128,7 +125,7 @@ export async function applyRestore(
         services,
         staged,
         restoredFiles,
-        createPhaseReporter(control, 'Restoring attachments', 0.5, 1),
+        createPhaseReporter(control, 'Restoring attachments…', 0.5, 1),
       );
       throwIfCanceled(control);
       transaction.changedTopics.add('reset');
@@ -141,7 +138,8 @@ export async function applyRestore(
 
   // The restore has succeeded whatever happens here. Start-up deletes leftover files, and a backup asks for a key.
   await Promise.allSettled([
-    adoptRecoveryKey(services, staged.recoveryKey),
+    // An active key stays, since it may be the only copy of the key to this phone's earlier backups.
+    activeKey === null && storeRecoveryKey(services, staged.recoveryKey),
     discardRestore(services, staged),
     fileStore.listFiles(ATTACHMENTS_DIRECTORY).then((paths) => deleteOrphanFiles(services, paths)),
     // Overwrites the replaced rows in the database file, and returns the space of the write-ahead log.

@@ -56,13 +56,21 @@ export async function isMatchingKey(
   return (await deriveKeyCheck(cryptoProvider, header.salt, recoveryKey)) === header.keyCheck;
 }
 
+export async function assertMatchingKey(
+  cryptoProvider: CryptoProvider,
+  header: BackupHeader,
+  recoveryKey: string,
+): Promise<void> {
+  if (!(await isMatchingKey(cryptoProvider, header, recoveryKey)))
+    throw new BackupFileError('wrongKey', 'recoveryKey does not match the keyCheck of the header');
+}
+
 /** One hash is a sufficient key derivation, because `recoveryKey` is random and not a password. */
 export async function createFileCipher(
   cryptoProvider: CryptoProvider,
   header: BackupHeader,
   recoveryKey: string,
 ): Promise<AesGcmCipher> {
-  if (!(await isMatchingKey(cryptoProvider, header, recoveryKey)))
-    throw new BackupFileError('wrongKey', 'recoveryKey does not match the keyCheck of the header');
+  await assertMatchingKey(cryptoProvider, header, recoveryKey);
   return cryptoProvider.createCipher(await cryptoProvider.hashText(`evenkeel-file-key ${header.salt} ${recoveryKey}`));
 }

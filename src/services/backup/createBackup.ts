@@ -133,9 +133,9 @@ export async function createBackup(
     await writeBackupFile(services, { path, recoveryKey }, async (writeMember) => {
       // One operation excludes every write, so all tables come from one snapshot. Attachment files never change.
       const files = await repository.runQuery((handle) =>
-        writeSnapshot(handle, createdAt, writeMember, createPhaseReporter(control, 'Encrypting records', 0, 0.15)),
+        writeSnapshot(handle, createdAt, writeMember, createPhaseReporter(control, 'Encrypting records…', 0, 0.15)),
       );
-      const reportFraction = createPhaseReporter(control, 'Encrypting attachments', 0.15, 0.7);
+      const reportFraction = createPhaseReporter(control, 'Encrypting attachments…', 0.15, 0.7);
       await writeMember(
         FILE_PROBLEMS_MEMBER,
         JSON.stringify(await writeFiles(services, files, writeMember, reportFraction)),
@@ -145,7 +145,7 @@ export async function createBackup(
     const summary = await readBackupFile(services, {
       source,
       recoveryKey,
-      reportFraction: createPhaseReporter(control, 'Checking the backup', 0.7, 1),
+      reportFraction: createPhaseReporter(control, 'Checking the backup…', 0.7, 1),
     }).finally(source.closeFile);
     throwIfCanceled(control);
     return { ...summary, file: { path, mime: 'application/octet-stream' }, byteCount: source.byteCount };

@@ -5,6 +5,7 @@ import type { DatabaseHandle } from '../../db/Repository';
 import type { BackupManifest } from '../../domain/backup/backupContents';
 import { recoveryKeySchema } from '../../domain/backup/recoveryKey';
 import type { ExistingData } from '../../domain/backup/restoreSummary';
+import { compareInstants } from '../../domain/dates';
 import { throwIfCanceled, type TaskControl } from '../../domain/taskControl';
 import { parseInput } from '../../domain/validation';
 import { TEMPORARY_DIRECTORY } from '../../platform/FileStore';
@@ -13,22 +14,29 @@ import { readBackupFile, type BackupSummary } from './backupFile';
 import type { BackupSource } from './backupSource';
 import { createPhaseReporter } from './createPhaseReporter';
 import { assertAvailableSpace, writeFileInChunks } from './fileAccess';
+import { getActiveRecoveryKey } from './recoveryKeys';
 
 /** A verified and decrypted backup. Pass it to `applyRestore` or `discardRestore`. */
 export type StagedRestore = BackupSummary & {
   recoveryKey: string;
+  /** True when this phone's backups use another key, which the restore keeps. */
+  keepsOtherKey: boolean;
   stagingDirectory: string;
   /** In file order. */
   members: { name: string; stagedPath: string }[];
   existingData: ExistingData;
 };
 
-async function describeExistingData(handle: DatabaseHandle, { chainHead }: BackupManifest): Promise<ExistingData> {
+async function describeExistingData(
+  handle: DatabaseHandle,
+  { chainHead, createdAt }: BackupManifest,
+): Promise<ExistingData> {
   const { sequence } = await selectChainHead(handle);
   const sharesHistory = (await selectAuditEvent(handle, chainHead.sequence))?.chainDigest === chainHead.chainDigest;
+  const drafts = await selectDrafts(handle);
   return {
     recordCounts: await selectRecordCounts(handle),
-    draftCount: (await selectDrafts(handle)).length,
+    draftCount: drafts.filter((draft) => !sharesHistory || compareInstants(draft.updatedAt, createdAt) >= 0).length,
     changeCount: sequence,
     newerChangeCount: sharesHistory ? sequence - chainHead.sequence : null,
   };
@@ -59,7 +67,7 @@ export async function stageRestore(
     const summary = await readBackupFile(services, {
       source,
       recoveryKey,
-      reportFraction: createPhaseReporter(control, 'Checking the backup', 0, 1),
+      reportFraction: createPhaseReporter(control, 'Checking the backup…', 0, 1),
       async extractMember(name, pipeContent) {
         // Numbered, so that no name from the file becomes part of a staging path.
         const stagedPath = `${stagingDirectory}/${members.length}`;
@@ -68,8 +76,10 @@ export async function stageRestore(
       },
     });
     const existingData = await repository.runQuery((handle) => describeExistingData(handle, summary.manifest));
+    const activeKey = await getActiveRecoveryKey(services);
+    const keepsOtherKey = activeKey !== null && activeKey !== recoveryKey;
     throwIfCanceled(control);
-    return { ...summary, recoveryKey, stagingDirectory, members, existingData };
+    return { ...summary, recoveryKey, keepsOtherKey, stagingDirectory, members, existingData };
   } catch (error) {
     await discardRestore(services, { stagingDirectory });
     throw error;
