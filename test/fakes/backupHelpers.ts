@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 
-import { ATTACHMENTS_DIRECTORY } from '../../src/domain/attachments';
 import { encodeRecoveryKey } from '../../src/domain/backup/recoveryKey';
 import type { TaskControl } from '../../src/domain/taskControl';
 import { applyRestore } from '../../src/services/backup/applyRestore';
@@ -49,7 +48,10 @@ export async function restoreBackupBytes(services: TestServices, bytes: Uint8Arr
   await applyRestore(services, await stageBackupBytes(services, bytes, typedKey));
 }
 
-/** Returns every row in rowid order and the SHA-256 of every attachment file. Omits `lastBackup`, which a restore sets. */
+/**
+ * Returns every row in rowid order and the SHA-256 of every attachment file. Omits `lastBackup`, which a restore sets.
+ * It uses no import, so Playwright can evaluate it in the page.
+ */
 export async function readStoredState({ repository, fileStore, cryptoProvider }: Services) {
   const tables: Record<string, unknown[][]> = {};
   await repository.runQuery(async ({ connection }) => {
@@ -59,7 +61,13 @@ export async function readStoredState({ repository, fileStore, cryptoProvider }:
     }
   });
   const files: Record<string, string> = {};
-  for (const path of await fileStore.listFiles(ATTACHMENTS_DIRECTORY))
+  for (const path of await fileStore.listFiles('attachments'))
     files[path] = await cryptoProvider.hashBytes(await fileStore.readFile(path));
   return { tables, files };
+}
+
+/** Cancels its task when the task reports `canceledLabel`. */
+export function createCancelingControl(canceledLabel: string): TaskControl {
+  const controller = new AbortController();
+  return { signal: controller.signal, reportProgress: ({ label }) => label === canceledLabel && controller.abort() };
 }
