@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import {
+  ChoiceField,
   DateTimeField,
   FormCard,
   FormScreen,
-  IconChoiceField,
   listChoices,
   OptionalRecordLoader,
   TextField,
@@ -24,13 +24,9 @@ import { getCurrentInstant } from '../../platform/Clock';
 import { saveCourtEvent } from '../../services/court/courtEvents';
 import { refreshReminders } from '../../stores/reminderStore';
 import { showToast } from '../../stores/toastStore';
-import { COURT_EVENT_ICONS } from './courtAppearance';
 import { ReminderCard } from './ReminderCard';
 
-const TYPE_CHOICES = listChoices(COURT_EVENT_TYPE_LABELS).map((choice) => ({
-  ...choice,
-  icon: COURT_EVENT_ICONS[choice.value],
-}));
+const TYPE_CHOICES = listChoices(COURT_EVENT_TYPE_LABELS);
 
 export function CourtEventFormScreen({ route }: ScreenProps<'CourtEventForm'>): ReactElement {
   return (
@@ -63,10 +59,10 @@ function CourtEventForm({ event }: { event: CourtEvent | undefined }): ReactElem
   return (
     <FormScreen form={form} saveLabel="Save court date">
       <FormCard heading={{ overline: 'Type', title: 'What is the date for?' }}>
-        <IconChoiceField control={control} name="type" label="Type" choices={TYPE_CHOICES} />
+        <ChoiceField control={control} name="type" label="Type" isLabelHidden choices={TYPE_CHOICES} />
       </FormCard>
       <FormCard>
-        <TextField control={control} name="title" label="Title" placeholder="Optional, such as “Status conference”" />
+        <TextField control={control} name="title" label="Title" placeholder="Optional" />
         <DateTimeField control={control} name="startsAt" label="When" mode="instant" />
         <TextField control={control} name="location" label="Location" placeholder="Address, room or video link" />
       </FormCard>

@@ -33,7 +33,7 @@ export function CourtEventListScreen({ navigation }: ScreenProps<'CourtEventList
       <StatusMessage
         icon="business-outline"
         title="No upcoming court dates"
-        message="Keep hearings, mediation, deadlines and attorney meetings here, with a reminder before each."
+        message="Keep track of hearings, mediation, deadlines and attorney meetings, with reminders."
         action={{ label: 'Add a court date', onPress: openForm }}
       />
     ) : (

@@ -19,7 +19,7 @@ export function LockOfferStep(): ReactElement {
 
   return (
     <Screen>
-      <BrandHeading title="Keep it private" tagline="You can lock Evenkeel now, or later under More." />
+      <BrandHeading title="Keep it private" tagline="Lock Evenkeel now, or decide later." />
       <MenuGroup>
         <PlainRow
           icon="finger-print"

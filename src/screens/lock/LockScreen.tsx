@@ -10,7 +10,8 @@ import { SPACING } from '../../theme';
 /** Without `isLocked` it shows only the logo, as the cover of an app that is not active. */
 export function LockScreen({ isLocked }: { isLocked: boolean }): ReactElement {
   const services = useServices();
-  const shouldPrompt = useLockStore((state) => state.isPromptDue && state.inactiveSince === null);
+  const isActive = useLockStore((state) => state.inactiveSince === null);
+  const shouldPrompt = useLockStore((state) => state.isPromptDue) && isActive;
   const hasFailed = useLockStore((state) => !state.isPromptDue && state.openPromptCount === 0);
 
   // The default handler would navigate, or close a sheet, beneath the lock.
@@ -31,7 +32,8 @@ export function LockScreen({ isLocked }: { isLocked: boolean }): ReactElement {
             <AppText color="onSurfaceVariant" align="center">
               Use your face, fingerprint or phone passcode to continue.
             </AppText>
-            <Button icon="lock-open" label="Unlock" onPress={() => unlockApp(services)} />
+            {/* The key makes the button usable again if a prompt opened as the app was left and never settled. */}
+            <Button key={String(isActive)} icon="lock-open" label="Unlock" onPress={() => unlockApp(services)} />
             {hasFailed && <ErrorText message="Still locked. Tap Unlock to try again." />}
           </Card>
         )}

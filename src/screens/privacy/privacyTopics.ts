@@ -42,7 +42,7 @@ export const PRIVACY_LIMITS: PrivacyTopic[] = [
     icon: 'share',
     title: 'Files that you share or save',
     subtitle:
-      'Anyone who gets a report, spreadsheet or calendar file can read it. A backup can be read by anyone who also has its recovery key.',
+      'Anyone who gets a report, spreadsheet or calendar file can read it. A backup can be read by anyone who also has its recovery key. App lock can’t cover a share menu that you leave open.',
   },
   {
     icon: 'images',
