@@ -4,6 +4,7 @@ import { UserError } from '../domain/errors';
 import { waitForAll } from '../domain/waitForAll';
 import { SECRET_NAMES } from '../platform/SecretStore';
 import { deleteUnreferencedFiles } from './attachments/attachmentFiles';
+import { reconcileReminders } from './court/reminders';
 import { updateSettings } from './profile';
 import type { Services } from './Services';
 
@@ -19,6 +20,7 @@ export async function completeDeleteAll(services: Services): Promise<void> {
   const obsoleteSecretNames = lastBackup ? [] : SECRET_NAMES;
   await waitForAll([
     ...obsoleteSecretNames.map((name) => secretStore.deleteSecret(name)),
+    reconcileReminders(services),
     // Files go first because VACUUM needs free space.
     deleteUnreferencedFiles(services).finally(() => repository.runQuery(vacuumDatabase)),
   ]);

@@ -4,12 +4,13 @@ import { relative } from 'node:path';
 
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { shareAttachment } from '../../src/services/attachments/attachmentFiles';
+import { saveCourtEvent } from '../../src/services/court/courtEvents';
+import { reconcileReminders } from '../../src/services/court/reminders';
 import { deleteAllData } from '../../src/services/deleteAll';
 import { saveDraft } from '../../src/services/drafts';
 import { createFamily } from '../../src/services/people';
 import { getProfile, updateSettings } from '../../src/services/profile';
 import { checkRecords } from '../../src/services/recordCheck/checkRecords';
-import { saveRecord } from '../../src/services/records';
 import { openServices } from '../../src/services/startup';
 import { openDiskServices } from '../fakes/openDiskServices';
 import { importTestFile, saveTestEntry } from '../fakes/recordBuilders';
@@ -45,6 +46,7 @@ async function restartApp() {
 async function expectNoTrace() {
   expect(listMarkedFiles()).toEqual([]);
   expect(await services.secretStore.getSecret('recoveryKey')).toBeNull();
+  expect(await services.notificationScheduler.listNotificationIds()).toEqual([]);
   expect(await getProfile(services)).toMatchObject({ settings: DEFAULT_SETTINGS, people: [] });
 }
 
@@ -57,7 +59,7 @@ beforeEach(async () => {
   const file = await importTestFile(services, `${MARKER}.txt`, markerBytes);
   const { id } = await saveTestEntry(services, 'note', { body: `${MARKER} `.repeat(7000) }, [file]);
   await saveTestEntry(services, 'incident', { description: MARKER });
-  await saveRecord(services, 'courtEvent', {
+  await saveCourtEvent(services, {
     id: randomUUID(),
     fields: {
       type: 'hearing',
@@ -66,9 +68,10 @@ beforeEach(async () => {
       location: MARKER,
       notes: MARKER,
       reminderOffsetsMin: [120],
-      notificationIds: [],
     },
   });
+  await services.notificationScheduler.requestPermission();
+  await reconcileReminders(services);
   // Everything before this checkpoint is in the database file, and everything after it only in the WAL.
   await executeScript('PRAGMA wal_checkpoint(TRUNCATE)');
   await saveTestEntry(services, 'note', { id, title: MARKER }, []);
@@ -99,6 +102,7 @@ test('after deleteAllData the marker is in no byte and no name of any file, with
     'data/evenkeel.db-wal',
     `data/temporary/attachment/${MARKER}.txt`,
   ]);
+  expect(await services.notificationScheduler.listNotificationIds()).toHaveLength(1);
   await deleteAllData(services);
   await expectNoTrace();
 });
@@ -130,6 +134,7 @@ test.each([
   ['fileStore', 'deleteDirectory'],
   ['fileStore', 'clearLibraryCaches'],
   ['secretStore', 'deleteSecret'],
+  ['notificationScheduler', 'removeNotification'],
 ])('a failure of %s.%s is reported, and start-up completes the deletion', async (adapterName, methodName) => {
   jest.spyOn(services[adapterName], methodName).mockRejectedValueOnce(new Error('I/O error'));
   await expect(deleteAllData(services)).rejects.toMatchObject({
