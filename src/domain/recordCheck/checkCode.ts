@@ -51,6 +51,15 @@ export const checkCodeSchema = z.string().transform((typedText, context) => {
 
 export type CheckCode = z.output<typeof checkCodeSchema>;
 
+/** A blank `earlierCode` parses as null. */
+export const recordCheckFormSchema = z.object({
+  earlierCode: z
+    .string()
+    .trim()
+    .transform((text) => text || null)
+    .pipe(checkCodeSchema.nullable()),
+});
+
 /**
  * `unchanged`: the chain up to the code, and everything that it describes, is intact.
  * `recordsDiffer`: that part of the chain is intact, but a row or file that it describes is not.

@@ -16,6 +16,10 @@ export type Difference = {
   eventCount?: number;
 };
 
+export function getDifferenceKey({ subject, problem, sequence, record }: Difference): string {
+  return [subject, problem, sequence, record?.entityType, record?.entityId].join();
+}
+
 /** Returns null when `json` is not the JSON text of an object. */
 export function parseJsonObject(json: string): Record<string, unknown> | null {
   try {

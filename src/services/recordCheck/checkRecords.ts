@@ -13,7 +13,7 @@ import type { Instant } from '../../domain/dates';
 import { ENTRY_TYPES, isEntryType, type EntryType } from '../../domain/entries/logEntry';
 import { AuditReplay, type AuditBatch, type ExpectedVersion } from '../../domain/recordCheck/AuditReplay';
 import { evaluateCheckCode, type CheckCode, type CheckCodeStatus } from '../../domain/recordCheck/checkCode';
-import { hasSameFields, type Difference } from '../../domain/recordCheck/differences';
+import { getDifferenceKey, hasSameFields, type Difference } from '../../domain/recordCheck/differences';
 import { ENTITY_TYPES, type EntityType, type RecordOf } from '../../domain/records';
 import { throwIfCanceled, type TaskControl } from '../../domain/taskControl';
 import { getCurrentInstant } from '../../platform/Clock';
@@ -180,10 +180,8 @@ export async function checkRecords(
 ): Promise<RecordCheckResult> {
   // Keyed because a history row beyond the last event is read again with every batch.
   const differencesByKey = new Map<string, Difference>();
-  const reportDifference = (difference: Difference): void => {
-    const { subject, problem, sequence, record } = difference;
-    differencesByKey.set([subject, problem, sequence, record?.entityType, record?.entityId].join(), difference);
-  };
+  const reportDifference = (difference: Difference): void =>
+    void differencesByKey.set(getDifferenceKey(difference), difference);
   const replay = new AuditReplay((text) => services.cryptoProvider.hashText(text), reportDifference);
   const context: CheckContext = {
     ...services,
