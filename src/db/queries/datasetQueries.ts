@@ -1,8 +1,12 @@
+import { isNotNull, sql } from 'drizzle-orm';
+
+import type { Attachment } from '../../domain/attachments';
 import type { DateRange, LocalDate } from '../../domain/dates';
 import { DATASET_TYPES, type Dataset, type DatasetType } from '../../domain/figures/dataset';
-import { getRecordDate } from '../../domain/records';
+import { ENTITY_TYPES, getRecordDate } from '../../domain/records';
 import { findSetupDate } from '../../domain/schedule';
 import type { DatabaseHandle } from '../Repository';
+import { RECORD_TABLES } from '../schema';
 import { selectRecords } from './recordQueries';
 import { selectSchedule } from './scheduleQueries';
 
@@ -54,4 +58,13 @@ export async function selectRecordedRange(
   }
   dates.sort();
   return { startDate: dates[0] ?? today, endDate: dates.at(-1) ?? today };
+}
+
+/** Returns the current attachments of undeleted records. Deleting a record does not delete its attachment rows. */
+export function selectVisibleAttachments(handle: DatabaseHandle): Promise<Attachment[]> {
+  const deletedIdQueries = ENTITY_TYPES.map((entityType) => RECORD_TABLES[entityType]).map(
+    (table) => sql`select ${table.id} from ${table} where ${isNotNull(table.deletedAt)}`,
+  );
+  const condition = sql`${RECORD_TABLES.attachment.parentId} not in (${sql.join(deletedIdQueries, sql` union all `)})`;
+  return selectRecords(handle, 'attachment', { condition });
 }

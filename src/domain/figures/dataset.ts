@@ -1,7 +1,8 @@
 import type { DateRange } from '../dates';
-import type { RecordOf } from '../records';
+import type { EntityType, RecordOf } from '../records';
 import type { Schedule } from '../schedule';
 
+/** The types whose records are events on a date. */
 export const DATASET_TYPES = [
   'incident',
   'exchange',
@@ -14,6 +15,10 @@ export const DATASET_TYPES = [
 ] as const;
 
 export type DatasetType = (typeof DATASET_TYPES)[number];
+
+export function isDatasetType(entityType: EntityType): entityType is DatasetType {
+  return (DATASET_TYPES as readonly string[]).includes(entityType);
+}
 
 /** The undeleted records that the figures and the reports of one date range need. */
 export type Dataset = {
