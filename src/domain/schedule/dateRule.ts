@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { createLocalDate, getMonthRange, splitLocalDate } from '../dates';
 import type { Formatter } from '../formatter';
+import { formatCount } from '../text';
 import { convertDateToDayIndex, findNextWeekday, type DaySpan } from './dayIndex';
 
 export const LAST_ORDINAL = -1;
@@ -20,7 +21,7 @@ export const ordinalSchema = z.literal(ORDINALS, 'Choose a week of the month.');
 export const dateRuleSchema = z.discriminatedUnion('kind', [
   z
     .object({ kind: z.literal('monthDay'), month: monthSchema, day: z.int('Choose a day of the month.').min(1) })
-    .refine(({ month, day }) => day <= countMonthDays(REFERENCE_YEAR, month), {
+    .refine(({ month, day }) => day <= getMaxMonthDay(month), {
       path: ['day'],
       error: 'That month doesn’t have this day.',
     }),
@@ -32,6 +33,10 @@ export type DateRule = z.output<typeof dateRuleSchema>;
 
 function countMonthDays(year: number, month: number): number {
   return splitLocalDate(getMonthRange(createLocalDate(year, month, 1)).endDate).day;
+}
+
+export function getMaxMonthDay(month: number): number {
+  return countMonthDays(REFERENCE_YEAR, month);
 }
 
 export function getMonthSpan(year: number, month: number): DaySpan {
@@ -78,4 +83,9 @@ export function describeDateRule(rule: DateRule, formatter: Formatter): string {
     case 'easter':
       return 'Easter Sunday';
   }
+}
+
+export function describeOffset(offsetDays: number): string {
+  if (offsetDays === 0) return 'On that day';
+  return `${formatCount(Math.abs(offsetDays), 'day')} ${offsetDays < 0 ? 'before' : 'after'}`;
 }

@@ -6,19 +6,19 @@ import { createKeySchema, createLabelSchema, instantSchema, localDateSchema, tex
 
 export const DAY_STATUS_LABELS = { unconfirmed: 'Not confirmed', asPlanned: 'As planned', deviation: 'Deviation' };
 
-/** Records store the label. `movesOvernight` is whether the type usually means a night with the other parent. */
+/** Records store the label. */
 export const DEVIATION_TYPES = [
-  { label: 'Late pickup', movesOvernight: false },
-  { label: 'Late return', movesOvernight: false },
-  { label: 'Early return', movesOvernight: false },
-  { label: 'Missed visit', movesOvernight: false },
-  { label: 'No-show', movesOvernight: true },
-  { label: 'Canceled', movesOvernight: true },
-  { label: 'Time refused', movesOvernight: true },
-  { label: 'Child unwell', movesOvernight: true },
-  { label: 'Agreed swap', movesOvernight: true },
-  { label: 'Make-up time', movesOvernight: true },
-  { label: 'Other', movesOvernight: false },
+  'Late pickup',
+  'Late return',
+  'Early return',
+  'Missed visit',
+  'No-show',
+  'Canceled',
+  'Time refused',
+  'Child unwell',
+  'Agreed swap',
+  'Make-up time',
+  'Other',
 ];
 
 const DEVIATION_TYPE_MESSAGE = 'Choose what was different.';

@@ -4,7 +4,14 @@ import { MAX_DATE, splitLocalDate } from '../dates';
 import type { Formatter } from '../formatter';
 import { capitalizeText, formatCount } from '../text';
 import { localTimeSchema } from '../validation';
-import { dateRuleSchema, describeDateRule, getMonthSpan, resolveDateRule, type DateRule } from './dateRule';
+import {
+  dateRuleSchema,
+  describeDateRule,
+  describeOffset,
+  getMonthSpan,
+  resolveDateRule,
+  type DateRule,
+} from './dateRule';
 import type { DaySpan } from './dayIndex';
 
 export const MAX_HOLIDAY_OFFSET_DAYS = 60;
@@ -84,6 +91,15 @@ export function getRelativeHolidayLength({ start, end }: HolidayDates): number |
   return lengthDays >= 0 && isSameDateRule(start.dateRule, end.dateRule) ? lengthDays : null;
 }
 
+/** Returns `dates.end` redefined as `lengthDays` after the start. */
+export function createRelativeEnd({ start, end }: HolidayDates, lengthDays: number): HolidayBoundary {
+  return {
+    dateRule: start.dateRule,
+    offsetDays: Math.min(start.offsetDays + lengthDays, MAX_HOLIDAY_OFFSET_DAYS),
+    time: end.time,
+  };
+}
+
 export function describeHolidayLength(lengthDays: number): string {
   return lengthDays === 0 ? 'The same day' : `${formatCount(lengthDays, 'day')} later`;
 }
@@ -91,7 +107,7 @@ export function describeHolidayLength(lengthDays: number): string {
 function describeBoundaryDate({ dateRule, offsetDays }: HolidayBoundary, formatter: Formatter): string {
   const date = describeDateRule(dateRule, formatter);
   if (offsetDays === 0) return capitalizeText(date);
-  return `${formatCount(Math.abs(offsetDays), 'day')} ${offsetDays < 0 ? 'before' : 'after'} ${date}`;
+  return `${describeOffset(offsetDays)} ${date}`;
 }
 
 export function describeHolidayStart({ start }: HolidayDates, formatter: Formatter): string {

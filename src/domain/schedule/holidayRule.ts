@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { splitLocalDate } from '../dates';
+import { MAX_DATE, splitLocalDate, type DateRange, type LocalDate } from '../dates';
 import { parentSchema } from '../people';
 import type { RecordDefinition, Stored } from '../recordDefinition';
 import { createKeySchema, createLabelSchema, localDateSchema } from '../validation';
@@ -38,11 +38,7 @@ export type HolidayRule = Stored<typeof holidayRuleSchema>;
 export type HolidayRuleFields = z.output<typeof holidayRuleSchema>;
 
 /** Returns the first `limit` occurrences of `rule` that include a day of `span`, in date order. */
-export function listHolidaySpans(
-  rule: Omit<HolidayRuleFields, 'name' | 'parent'>,
-  span: DaySpan,
-  limit = Infinity,
-): DaySpan[] {
+export function listHolidaySpans(rule: HolidayRuleFields, span: DaySpan, limit = Infinity): DaySpan[] {
   const getRuleYear = (day: number): number => splitLocalDate(convertDayIndexToDate(day - rule.start.offsetDays)).year;
   const earliestStart = rule.effectiveFrom ? convertDateToDayIndex(rule.effectiveFrom) : -Infinity;
   const latestStart = Math.min(span.lastDay, rule.effectiveTo ? convertDateToDayIndex(rule.effectiveTo) : Infinity);
@@ -56,6 +52,24 @@ export function listHolidaySpans(
     if (occurrence.firstDay >= earliestStart && occurrence.firstDay <= latestStart) occurrences.push(occurrence);
   }
   return occurrences;
+}
+
+/** Returns the first `limit` occurrences among `rules` that end on or after `today`, in date order. */
+export function listUpcomingHolidays<Rule extends HolidayRuleFields>(
+  rules: Rule[],
+  today: LocalDate,
+  limit: number,
+): (DateRange & { rule: Rule })[] {
+  const span = { firstDay: convertDateToDayIndex(today), lastDay: convertDateToDayIndex(MAX_DATE) };
+  return rules
+    .flatMap((rule) => listHolidaySpans(rule, span, limit).map((occurrence) => ({ ...occurrence, rule })))
+    .sort((first, second) => first.firstDay - second.firstDay)
+    .slice(0, limit)
+    .map(({ firstDay, lastDay, rule }) => ({
+      startDate: convertDayIndexToDate(firstDay),
+      endDate: convertDayIndexToDate(lastDay),
+      rule,
+    }));
 }
 
 export const holidayRuleDefinition: RecordDefinition<typeof holidayRuleSchema> = {

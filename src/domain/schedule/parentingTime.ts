@@ -23,6 +23,10 @@ export type ParentingTimeTotals = {
 /** Each element of `months` covers the part of one calendar month that lies in the range. */
 export type ParentingTime = { totals: ParentingTimeTotals; months: (DateRange & ParentingTimeTotals)[] };
 
+export function sumCounts({ me, coparent }: ParentCounts): number {
+  return me + coparent;
+}
+
 export function sumParentingTime(days: ScheduleDay[], today: LocalDate): ParentingTimeTotals {
   const totals: ParentingTimeTotals = {
     plannedOvernights: { me: 0, coparent: 0 },

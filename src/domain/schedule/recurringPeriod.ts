@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { addDaysToDate, getWeekday, splitLocalDate } from '../dates';
+import { addDaysToDate, getWeekday, splitLocalDate, type LocalDate } from '../dates';
 import type { Formatter } from '../formatter';
 import { parentSchema } from '../people';
-import { formatCount } from '../text';
+import { capitalizeText, formatCount } from '../text';
 import { localDateSchema, localTimeSchema } from '../validation';
 import {
   findNthWeekday,
@@ -21,6 +21,7 @@ import {
   getMinuteIndex,
   type DaySpan,
 } from './dayIndex';
+import { findWeekdayOnOrAfter } from './weekdays';
 
 export const MAX_INTERVAL_WEEKS = 12;
 export const MAX_PERIOD_OFFSET_DAYS = 28;
@@ -92,12 +93,44 @@ export function getOffsetWeekday(recurrence: Recurrence, offsetDays: number): nu
   return calculateModulo(weekday + offsetDays, 7);
 }
 
+/** Keeps the number of nights. */
+export function movePeriodStart(period: RecurringPeriod, startOffsetDays: number): RecurringPeriod {
+  return { ...period, startOffsetDays, endOffsetDays: startOffsetDays + period.endOffsetDays - period.startOffsetDays };
+}
+
+/** Keeps the weekdays and the times. A weekly recurrence is anchored in the week from `today`. */
+export function changeRecurrenceKind(
+  period: RecurringPeriod,
+  kind: Recurrence['kind'],
+  today: LocalDate,
+): RecurringPeriod {
+  if (kind === period.recurrence.kind) return period;
+  const weekday = getOffsetWeekday(period.recurrence, period.startOffsetDays);
+  const recurrence: Recurrence =
+    kind === 'monthly'
+      ? { kind, weekday, ordinals: [1, 3, 5] }
+      : { kind, anchorDate: findWeekdayOnOrAfter(today, weekday), intervalWeeks: 1 };
+  return movePeriodStart({ ...period, recurrence }, 0);
+}
+
+/** Counts a monthly period by `weekday`. It keeps its weekdays when they include `weekday`, and otherwise starts on it. */
+export function changeCountedWeekday(period: RecurringPeriod, weekday: number): RecurringPeriod {
+  const { recurrence, startOffsetDays, endOffsetDays } = period;
+  if (recurrence.kind !== 'monthly' || recurrence.weekday === weekday) return period;
+  const daysAfterStart = calculateModulo(weekday - getOffsetWeekday(recurrence, startOffsetDays), 7);
+  const isLaterDayOfPeriod = daysAfterStart > 0 && daysAfterStart <= endOffsetDays - startOffsetDays;
+  return movePeriodStart(
+    { ...period, recurrence: { ...recurrence, weekday } },
+    isLaterDayOfPeriod ? -daysAfterStart : 0,
+  );
+}
+
 /** For example "Every Thursday" or "1st, 3rd and 5th Friday of the month". */
 export function describeRecurrence({ recurrence, startOffsetDays }: RecurringPeriod, formatter: Formatter): string {
   if (recurrence.kind === 'monthly') {
     const labels = ORDINALS.filter((ordinal) => recurrence.ordinals.includes(ordinal)).map(formatOrdinal);
     const ordinalList = [labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(' and ');
-    return `${ordinalList || 'No'} ${formatWeekday(recurrence.weekday, formatter)} of the month`;
+    return `${capitalizeText(ordinalList || 'no')} ${formatWeekday(recurrence.weekday, formatter)} of the month`;
   }
   const startDate = addDaysToDate(recurrence.anchorDate, startOffsetDays);
   return recurrence.intervalWeeks === 1

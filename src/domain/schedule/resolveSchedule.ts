@@ -29,6 +29,7 @@ export type ScheduleDay = {
 
 /** Returns one element for each date from `startDate` to `endDate`, inclusive. */
 export function resolveScheduleDays(schedule: Schedule, startDate: LocalDate, endDate: LocalDate): ScheduleDay[] {
+  if (endDate < startDate) return [];
   const firstDay = convertDateToDayIndex(startDate);
   // The preceding day is needed to detect an exchange at 00:00 on startDate.
   const span = { firstDay: firstDay - 1, lastDay: convertDateToDayIndex(endDate) };
@@ -94,4 +95,9 @@ export function listDaytimeVisits({
     const nextExchange = exchanges[index + 1];
     return nextExchange ? [{ parent: toParent, startTime: time, endTime: nextExchange.time }] : [];
   });
+}
+
+/** After travel to the west, a confirmed day can be later than `today`. It stays editable. */
+export function isConfirmable({ date, parent, status }: ScheduleDay, today: LocalDate): boolean {
+  return parent !== null && (date <= today || status !== 'unconfirmed');
 }

@@ -23,11 +23,22 @@ export const rotationSchema = z
     context.addIssue({
       code: 'custom',
       path: ['assignments'],
-      message: `Choose a parent for each of the ${cycleDays} days.`,
+      message: cycleDays === 1 ? 'Choose a parent.' : `Choose a parent for each of the ${cycleDays} days.`,
     });
   });
 
 export type Rotation = z.output<typeof rotationSchema>;
+
+/** Truncates `assignments` to `cycleDays`, or extends it by repeating it. */
+export function resizeAssignments(assignments: Parent[], cycleDays: number): Parent[] {
+  return Array.from({ length: cycleDays }, (_, index) => assignments[index % assignments.length] ?? 'me');
+}
+
+/** Returns the parent who has all of the rotation's time, or null when it is shared. */
+export function findSoleParent({ assignments, periods }: Rotation): Parent | null {
+  const parents = new Set([...assignments, ...periods.map((period) => period.parent)]);
+  return parents.size === 1 ? (assignments[0] ?? null) : null;
+}
 
 /** Run-length encodes `assignments`. */
 function listRuns(assignments: Parent[]): { parent: Parent; length: number }[] {
@@ -51,7 +62,7 @@ export function getCycleName({ assignments }: Rotation): string {
   return lengths.length <= 4 ? name : `${assignments.length}-day`;
 }
 
-export function describeAssignments(assignments: Parent[], names: Names): string {
+function describeAssignments(assignments: Parent[], names: Names): string {
   const runs = listRuns(assignments);
   return runs
     .map(

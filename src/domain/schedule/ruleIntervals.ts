@@ -73,22 +73,23 @@ function listCycleIntervals(rotation: DatedRotation, { span, getDayStart }: Inte
   return intervals;
 }
 
-/** An occurrence that starts while `rotation` is in effect runs to its own end. Any other is dropped. */
+/** Drops an occurrence that starts while `rotation` is not in effect, and truncates one that outlasts it. */
 function listPeriodIntervals(
   rotation: DatedRotation,
   period: RecurringPeriod,
-  { span }: IntervalContext,
+  { span, getDayStart }: IntervalContext,
 ): RuleInterval[] {
   const { parent, recurrence, startOffsetDays, startTime, endOffsetDays, endTime } = period;
   const firstDay = Math.max(rotation.firstDay - startOffsetDays, span.firstDay - endOffsetDays);
   const lastDay = Math.min(rotation.lastDay, span.lastDay) - startOffsetDays;
   if (firstDay > lastDay) return [];
   const bounds = getExplicitBounds(rotation);
+  const rotationEnd = bounds.end ?? getDayStart(rotation.lastDay + 1);
   const source = { ...rotation.source, period };
   return listRecurrenceDays(recurrence, { firstDay, lastDay })
     .map((day) => ({
       start: getMinuteIndex(day + startOffsetDays, startTime),
-      end: getMinuteIndex(day + endOffsetDays, endTime),
+      end: Math.min(getMinuteIndex(day + endOffsetDays, endTime), rotationEnd),
       parent,
       source,
     }))

@@ -1,4 +1,4 @@
-import { compareInstants, getInstantDate, type LocalDate } from '../dates';
+import { compareInstants, getInstantDate, MAX_DATE, type LocalDate } from '../dates';
 import type { RecordMetadata } from '../recordDefinition';
 import type { DayRecord } from './dayRecord';
 import type { HolidayRule } from './holidayRule';
@@ -15,7 +15,10 @@ export type Schedule = {
 
 export type ScheduleRules = Omit<Schedule, 'dayRecords'>;
 
-function compareStrings(first: string, second: string): number {
+export const EMPTY_SCHEDULE: Schedule = { patterns: [], overrides: [], holidayRules: [], dayRecords: [] };
+
+/** Compares by code unit, which is chronological for LocalDate values. */
+export function compareStrings(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
 
@@ -46,4 +49,10 @@ export function findSetupDate(patterns: Pattern[]): LocalDate | null {
   const createdDate = getInstantDate(firstCreated.createdAt);
   const effectiveFrom = rankPatterns(patterns)[0]?.effectiveFrom ?? createdDate;
   return effectiveFrom > createdDate ? effectiveFrom : createdDate;
+}
+
+/** Adds placeholder metadata to unsaved `fields`, so that a preview ranks them above every stored rule. */
+export function createUnsavedRecord<Fields>(fields: Fields, id = 'unsaved'): Fields & RecordMetadata {
+  const createdAt = `${MAX_DATE}T23:59:59+00:00`;
+  return { ...fields, id, createdAt, updatedAt: createdAt, deletedAt: null };
 }

@@ -1,7 +1,77 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Screen } from '../../components';
+import { useNavigation } from '@react-navigation/native';
+
+import { Notice, QueryContent, Screen } from '../../components';
+import { useProfile } from '../../context/ProfileContext';
+import { useServices } from '../../context/ServicesContext';
+import { getInstantDate, getMonthRange, type DateRange, type LocalDate } from '../../domain/dates';
+import { findPatternInEffect, rankPatterns, resolveScheduleDays, type ScheduleRules } from '../../domain/schedule';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import { listCourtEventsInRange } from '../../services/court/courtEvents';
+import { getSchedule, getScheduleRules, SCHEDULE_TOPICS } from '../../services/schedule';
+import type { Services } from '../../services/Services';
+import { MonthCalendar, type CalendarMonth } from './calendar/MonthCalendar';
+import { DaySheet } from './day/DaySheet';
+import { MonthNightsCard } from './parentingTime/MonthNightsCard';
+import { ScheduleLinks } from './ScheduleLinks';
+
+async function loadMonth(services: Services, range: DateRange): Promise<CalendarMonth & { rules: ScheduleRules }> {
+  const schedule = await getSchedule(services, range);
+  const courtEvents = await listCourtEventsInRange(services, range);
+  return {
+    rules: schedule,
+    startDate: range.startDate,
+    days: resolveScheduleDays(schedule, range.startDate, range.endDate),
+    courtDates: courtEvents.map((event) => getInstantDate(event.startsAt)),
+  };
+}
 
 export function ScheduleScreen(): ReactElement {
-  return <Screen title="Schedule">{null}</Screen>;
+  const navigation = useNavigation();
+  const services = useServices();
+  const { today } = useProfile();
+  // While null, the calendar follows the current month.
+  const [monthDate, setMonthDate] = useState<LocalDate | null>(null);
+  const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
+  const range = getMonthRange(monthDate ?? today);
+  const query = useServiceQuery(() => loadMonth(services, range), {
+    key: range,
+    topics: [...SCHEDULE_TOPICS, 'courtEvent'],
+    keepPreviousData: true,
+  });
+
+  async function openPatternEditor(): Promise<void> {
+    const { patterns } = await getScheduleRules(services);
+    const pattern = findPatternInEffect(patterns, today) ?? rankPatterns(patterns)[0];
+    navigation.navigate('PatternEditor', pattern && { recordId: pattern.id });
+  }
+
+  return (
+    <Screen title="Schedule" action={{ label: 'Pattern', onPress: openPatternEditor }}>
+      <QueryContent query={query} placeholderCount={6}>
+        {(month) => (
+          <>
+            {month.rules.patterns.length === 0 && (
+              <Notice
+                icon="calendar"
+                title="No schedule yet"
+                message="Enter your regular pattern to see who has each day."
+                action={{ label: 'Set up schedule', onPress: openPatternEditor }}
+              />
+            )}
+            <MonthCalendar
+              month={month}
+              requestedDate={range.startDate}
+              onChangeMonth={setMonthDate}
+              onSelectDate={setSelectedDate}
+            />
+            <MonthNightsCard month={month} />
+            <ScheduleLinks rules={month.rules} />
+          </>
+        )}
+      </QueryContent>
+      {selectedDate && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
+    </Screen>
+  );
 }

@@ -4,7 +4,7 @@ import { writeRecord } from '../../db/writeRecord';
 import { getInstantDate, type Instant, type LocalDate } from '../../domain/dates';
 import { UserError } from '../../domain/errors';
 import type { Parent } from '../../domain/people';
-import { resolveScheduleDays, type ScheduleDay } from '../../domain/schedule';
+import { isConfirmable, resolveScheduleDays, type ScheduleDay } from '../../domain/schedule';
 import {
   deviationSchema,
   UNCONFIRMED_DAY_FIELDS,
@@ -50,10 +50,10 @@ function assertAssigned(date: LocalDate, parent: Parent | null): void {
   });
 }
 
-function assertConfirmable({ date, parent, status }: ScheduleDay, now: Instant): void {
+function assertConfirmable(day: ScheduleDay, now: Instant): void {
+  const { date, parent } = day;
   assertAssigned(date, parent);
-  // After travel to the west, a confirmed day can be later than the current date. It stays editable.
-  if (date <= getInstantDate(now) || status !== 'unconfirmed') return;
+  if (isConfirmable(day, getInstantDate(now))) return;
   throw new UserError(`date (${date}) must not be after the current date (${getInstantDate(now)})`, {
     userMessage: 'This day hasn’t happened yet, so it can’t be confirmed.',
   });
@@ -93,9 +93,14 @@ export async function saveDeviation(services: Services, date: LocalDate, deviati
   });
 }
 
-/** Returns `dates` to the unconfirmed status. Reassignments are kept. */
-export async function clearConfirmations(services: Services, dates: LocalDate[]): Promise<void> {
-  await updateDays(services, dates, (day) => (day.status === 'unconfirmed' ? null : UNCONFIRMED_DAY_FIELDS));
+/** Reverts `confirmDays`. A day that has become a deviation since then is left as it is. */
+export async function undoConfirmDays(services: Services, dates: LocalDate[]): Promise<void> {
+  await updateDays(services, dates, (day) => (day.status === 'asPlanned' ? UNCONFIRMED_DAY_FIELDS : null));
+}
+
+/** Returns a day to the unconfirmed status. Its reassignment is kept. */
+export async function clearConfirmation(services: Services, date: LocalDate): Promise<void> {
+  await updateDays(services, [date], (day) => (day.status === 'unconfirmed' ? null : UNCONFIRMED_DAY_FIELDS));
 }
 
 /** Sets or, with null, removes a reassignment. A change resets the day's confirmation. */

@@ -1,3 +1,4 @@
 export * from './dayRecords';
 export * from './getSchedule';
+export * from './holidayRules';
 export * from './unconfirmedDays';

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { AppText, Button, ButtonRow } from '../../../components';
+import { useProfile } from '../../../context/ProfileContext';
+import { useServices } from '../../../context/ServicesContext';
+import { getOtherParent } from '../../../domain/people';
+import type { Schedule, ScheduleDay } from '../../../domain/schedule';
+import { previewReassignment } from '../../../domain/schedule/reassignment';
+import { reassignDay } from '../../../services/schedule';
+import { requestConfirmation } from '../../../stores/dialogStore';
+import { getParentTile } from '../scheduleAppearance';
+import { FactRow, SheetRow } from './SheetRows';
+
+type ReassignmentPreviewProps = { schedule: Schedule; day: ScheduleDay; onFinish(): void };
+
+/** Shows the result of giving `day` to the other parent, or of removing its reassignment, and applies it. */
+export function ReassignmentPreview({ schedule, day, onFinish }: ReassignmentPreviewProps): ReactElement {
+  const services = useServices();
+  const { formatter, names } = useProfile();
+  const reassignedTo = day.parent && !day.record?.reassignedTo ? getOtherParent(day.parent) : null;
+  const { parent, exchanges } = previewReassignment(schedule, day.date, reassignedTo);
+
+  async function applyReassignment(): Promise<void> {
+    const message =
+      'Changing its parent clears the confirmation, which stays in the day’s history. You can then confirm it again.';
+    const isApproved =
+      day.status === 'unconfirmed' ||
+      (await requestConfirmation({ title: 'This day is already confirmed', message, confirmLabel: 'Change it' }));
+    if (!isApproved) return;
+    await reassignDay(services, day.date, reassignedTo);
+    onFinish();
+  }
+
+  return (
+    <>
+      <SheetRow
+        {...getParentTile(parent, names)}
+        title={`${reassignedTo ? 'Reassign to' : 'Back to'} ${parent ? names[parent] : 'unassigned'}`}
+        subtitle={reassignedTo ? 'Changes the plan for this night only' : 'The day follows your rules again'}
+      />
+      <AppText role="heading" aria-level={2} variant="groupLabel" color="onSurfaceVariant">
+        Exchanges after this change
+      </AppText>
+      {exchanges.map(({ date, time, toParent }) => (
+        <FactRow
+          key={date + time}
+          icon="swap-horizontal"
+          text={`${formatter.formatDate(date, 'weekdayMonthDay')} at ${formatter.formatTime(time)}, to ${names[toParent]}`}
+        />
+      ))}
+      {exchanges.length === 0 && <FactRow icon="remove" text="None on this day or the next" />}
+      <ButtonRow>
+        <Button variant="secondary" label="Cancel" onPress={onFinish} />
+        <Button label={reassignedTo ? 'Reassign' : 'Remove'} onPress={applyReassignment} />
+      </ButtonRow>
+    </>
+  );
+}
