@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles } from '../context/AppThemeContext';
+import { useLockStatus } from '../hooks/useLockStatus';
 import { dismissToast, useToastStore } from '../stores/toastStore';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme';
 import { AppText } from './AppText';
@@ -21,13 +22,15 @@ export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const isInteractive = Boolean(toast?.isError || toast?.onUndo);
+  const isAppVisible = useLockStatus() === 'open';
 
   useEffect(() => {
-    if (!toast) return;
+    // Beneath the lock, a toast is not announced and does not expire.
+    if (!toast || !isAppVisible) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(dismissToast, isInteractive ? LONG_DURATION_MS : SHORT_DURATION_MS);
     return () => clearTimeout(timeoutId);
-  }, [toast, isInteractive]);
+  }, [toast, isInteractive, isAppVisible]);
 
   if (!toast) return null;
   const { message, isError, onUndo } = toast;

@@ -8,6 +8,9 @@ import { createKeySchema, instantSchema, textSchema } from '../validation';
 
 export const EXCHANGE_KIND_LABELS = { dropoff: 'Drop-off', pickup: 'Pickup' };
 
+export const EXCHANGE_OUTCOME_LABELS = { onTime: 'On time', late: 'Late', noShow: 'No-show' };
+export type ExchangeOutcome = keyof typeof EXCHANGE_OUTCOME_LABELS;
+
 type ExchangeTimes = { scheduledAt: Instant; actualAt: Instant | null; noShow: boolean };
 
 export function calculateLateMinutes({ scheduledAt, actualAt, noShow }: ExchangeTimes): number {
@@ -75,7 +78,8 @@ export const exchangeDefinition: RecordDefinition<typeof exchangeSchema> = {
     {
       label: 'Outcome',
       kind: 'choice',
-      formatValue: ({ noShow, lateMinutes }) => (noShow ? 'No-show' : lateMinutes > 0 ? 'Late' : 'On time'),
+      formatValue: ({ noShow, lateMinutes }) =>
+        EXCHANGE_OUTCOME_LABELS[noShow ? 'noShow' : lateMinutes > 0 ? 'late' : 'onTime'],
     },
     { label: 'Minutes late', kind: 'formatted', formatValue: (exchange) => String(exchange.lateMinutes) },
     {

@@ -5,7 +5,7 @@ import { AppText, Column, Icon, Touchable } from '../../components';
 import { defineStyles } from '../../context/AppThemeContext';
 import { RADIUS } from '../../theme';
 
-export function LogActionCard({ onPress }: { onPress(): void }): ReactElement {
+export function LogActionCard({ title, onPress }: { title: string; onPress(): void }): ReactElement {
   const styles = useStyles();
   return (
     <Touchable onPress={onPress} style={styles.card}>
@@ -14,7 +14,7 @@ export function LogActionCard({ onPress }: { onPress(): void }): ReactElement {
       </View>
       <Column fill>
         <AppText variant="sectionTitle" color="onFill">
-          Log what happened
+          {title}
         </AppText>
         <AppText variant="caption" color="onFill">
           A few taps, while it’s fresh

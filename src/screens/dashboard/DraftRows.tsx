@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
 
+import { ListRow } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
+import type { Draft } from '../../domain/drafts';
 import { useDraftStore } from '../../stores/draftStore';
-import { ListRow } from '../ListRow';
+
+const NO_DRAFTS: Draft[] = [];
 
 /** One row per unsaved form, which reopens it. */
 export function DraftRows(): ReactElement[] {
   const navigation = useNavigation();
   const { formatter, today } = useProfile();
-  return useDraftStore((state) => state.drafts).map(({ key, title, route, updatedAt }) => (
+  const isFocused = useIsFocused();
+  // Beneath an open form the selection is constant, so typing does not re-render these rows.
+  const drafts = useDraftStore((state) => (isFocused ? state.drafts : NO_DRAFTS));
+  return drafts.map(({ key, title, route, updatedAt }) => (
     <ListRow
       key={key}
       icon="create"
