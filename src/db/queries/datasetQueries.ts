@@ -1,4 +1,4 @@
-import { isNotNull, sql } from 'drizzle-orm';
+import { gte, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 
 import type { Attachment } from '../../domain/attachments';
 import type { DateRange, LocalDate } from '../../domain/dates';
@@ -7,13 +7,30 @@ import { ENTITY_TYPES, getRecordDate } from '../../domain/records';
 import { findSetupDate } from '../../domain/schedule';
 import type { DatabaseHandle } from '../Repository';
 import { RECORD_TABLES } from '../schema';
-import { selectRecords } from './recordQueries';
+import { expenses, payments } from '../schema/moneyTables';
+import { matchAnyValue, selectRecords } from './recordQueries';
 import { selectSchedule } from './scheduleQueries';
 
-async function selectLedger(handle: DatabaseHandle): Promise<Dataset['ledger']> {
+async function selectLedger(handle: DatabaseHandle, startDate: LocalDate): Promise<Dataset['ledger']> {
+  const laterPayments = handle.db
+    .select({ id: payments.expenseId })
+    .from(payments)
+    .where(gte(payments.date, startDate));
+  const expenseCondition = or(
+    ne(expenses.status, 'paid'),
+    gte(expenses.date, startDate),
+    gte(expenses.paidAt, startDate),
+    inArray(expenses.id, laterPayments),
+  );
+  const ledgerExpenses = await selectRecords(handle, 'expense', {
+    condition: expenseCondition,
+    dateOrder: 'ascending',
+  });
+  const expenseIds = ledgerExpenses.map(({ id }) => id);
+  const paymentCondition = or(isNotNull(payments.supportOrderId), matchAnyValue(payments.expenseId, expenseIds));
   return {
-    expenses: await selectRecords(handle, 'expense', { dateOrder: 'ascending' }),
-    payments: await selectRecords(handle, 'payment', { dateOrder: 'ascending' }),
+    expenses: ledgerExpenses,
+    payments: await selectRecords(handle, 'payment', { condition: paymentCondition, dateOrder: 'ascending' }),
     supportOrders: await selectRecords(handle, 'supportOrder'),
   };
 }
@@ -37,7 +54,7 @@ export async function selectDataset(
       ? await selectSchedule(handle, dateRange)
       : { patterns: [], overrides: [], holidayRules: [], dayRecords: [] },
     ledger: entityTypes.includes('expense')
-      ? await selectLedger(handle)
+      ? await selectLedger(handle, dateRange.startDate)
       : { expenses: [], payments: [], supportOrders: [] },
   };
 }

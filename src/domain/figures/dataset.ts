@@ -27,7 +27,7 @@ export type Dataset = {
   records: { [Type in DatasetType]: RecordOf<Type>[] };
   /** Overnights use this. */
   schedule: Schedule;
-  /** The money records of all dates. Balances and arrears use these. */
+  /** For balances and arrears: the money records of all dates, except expenses settled before `dateRange`. */
   ledger: {
     expenses: RecordOf<'expense'>[];
     payments: RecordOf<'payment'>[];

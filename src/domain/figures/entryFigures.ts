@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../dates';
+import { countDaysBetween, type DateRange, type LocalDate } from '../dates';
 import { CHANNEL_LABELS } from '../entries/communication';
 import { INCIDENT_CATEGORIES } from '../options/incidentCategories';
 import { PARENTS } from '../people';
@@ -25,12 +25,20 @@ const SEVERITY_SERIES = [
   { severity: 1, label: 'Rated minor', tone: 'caution', texture: 'outlined' },
 ] as const;
 
+/** The denominator excludes the days after both `today` and the last item. */
+function describeDayShare(items: FigureItem[], { startDate, endDate }: DateRange, today: LocalDate): string {
+  const dates = [...new Set(items.map(({ date }) => date))];
+  const latestDate = dates.reduce((latest, date) => (date > latest ? date : latest), today);
+  const isOngoing = latestDate < endDate;
+  const dayCount = countDaysBetween(startDate, isOngoing ? latestDate : endDate) + 1;
+  return `on ${dates.length} of ${formatCount(dayCount, 'day')}${isOngoing ? ' so far' : ''}`;
+}
+
 export function calculateIncidentFigures({ records, dateRange }: Dataset, context: FigureContext): TopicFigures {
   const items = listFigureItems('incident', records.incident);
   if (items.length === 0) return NO_FIGURES;
   const noun = 'logged incident';
-  const dayCount = countDaysBetween(dateRange.startDate, dateRange.endDate) + 1;
-  const detail = `on ${new Set(items.map(({ date }) => date)).size} of ${formatCount(dayCount, 'day')}`;
+  const detail = describeDayShare(items, dateRange, context.today);
   const series = SEVERITY_SERIES.map(({ severity, ...appearance }) => ({
     ...appearance,
     items: items.filter(({ record }) => record.severity === severity),

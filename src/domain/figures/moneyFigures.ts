@@ -76,12 +76,11 @@ function buildBalanceFigures({ ledger, dateRange }: Dataset, context: CurrencyCo
   const openExpenses = expenses.filter((expense) => balancesByExpense.get(expense));
   const debtor = closingBalanceMinor > 0 ? 'coparent' : 'me';
   const direction = closingBalanceMinor === 0 ? '' : `owed by ${names[debtor]} to ${names[getOtherParent(debtor)]} `;
-  const openShare = `${openExpenses.length} of ${formatCount(balancesByExpense.size, 'expense')}`;
   return [
     {
       label: 'Expense balance',
       value: formatAmount(Math.abs(closingBalanceMinor)),
-      detail: `${direction}on ${formatter.formatDate(endDate)}, with ${openShare} to date still open`,
+      detail: `${direction}on ${formatter.formatDate(endDate)}, across ${formatCount(openExpenses.length, 'open expense')}`,
       fraction: null,
       items: listFigureItems('expense', openExpenses),
     },

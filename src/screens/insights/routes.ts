@@ -1,5 +1,15 @@
+import type { FigureSelection } from '../../domain/figures/figureSelection';
 import type { ScreenMap } from '../../navigation/routeTypes';
+import type { InsightsRequest } from '../../services/insights';
+import { InsightEntriesScreen } from './InsightEntriesScreen';
+import { InsightsScreen } from './InsightsScreen';
 
-export type InsightsRoutes = { Insights: undefined };
+export type InsightsRoutes = {
+  Insights: undefined;
+  InsightEntries: { request: InsightsRequest; selection: FigureSelection };
+};
 
-export const INSIGHTS_SCREENS: ScreenMap<InsightsRoutes> = {};
+export const INSIGHTS_SCREENS: ScreenMap<InsightsRoutes> = {
+  Insights: InsightsScreen,
+  InsightEntries: InsightEntriesScreen,
+};
