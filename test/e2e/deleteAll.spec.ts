@@ -5,8 +5,12 @@ const CONFIRMATION_LABEL = 'Type DELETE to confirm';
 
 function readDeviceState(page) {
   return page.evaluate(async () => {
-    const { fileStore, secretStore } = window.evenkeelDev.adapters;
-    return { paths: await fileStore.listAllPaths(), recoveryKey: await secretStore.getSecret('recoveryKey') };
+    const { fileStore, secretStore, notificationScheduler } = window.evenkeelDev.adapters;
+    return {
+      paths: await fileStore.listAllPaths(),
+      notificationIds: await notificationScheduler.listNotificationIds(),
+      recoveryKey: await secretStore.getSecret('recoveryKey'),
+    };
   });
 }
 
@@ -26,6 +30,8 @@ test('Delete all does nothing until DELETE is typed, and forgets the word when t
 
 test('Delete all offers the recovery key, erases everything and returns to first run', async ({ app, page }) => {
   await app.launchApp('demo');
+  await page.evaluate(() => window.evenkeelDev.adapters.notificationScheduler.requestPermission());
+  await page.evaluate(() => window.evenkeelDev.simulateBackground(1));
   await page.evaluate(
     (key) => window.evenkeelDev.adapters.secretStore.setSecret('recoveryKey', key),
     TEST_RECOVERY_KEY,
@@ -33,13 +39,16 @@ test('Delete all offers the recovery key, erases everything and returns to first
   await app.tapControls('Log', 'New entry', /^Note /);
   await app.fillField('Title', 'Unsaved draft');
   await app.tapControls('Back', 'More', /^Delete all data/);
-  await app.findControl('Show recovery key').waitFor();
-  expect((await readDeviceState(page)).paths).not.toEqual([]);
+  await app.tapControls('Show recovery key');
+  await app.expectScreen('Recovery key');
+  await app.tapControls('Back');
+  const nonEmptyList = expect.arrayContaining([expect.any(String)]);
+  expect(await readDeviceState(page)).toMatchObject({ paths: nonEmptyList, notificationIds: nonEmptyList });
 
   await app.fillField(CONFIRMATION_LABEL, 'Delete ');
   await app.tapControls('Delete everything');
   await app.expectTexts('Everything was deleted');
-  expect(await readDeviceState(page)).toEqual({ paths: [], recoveryKey: null });
+  expect(await readDeviceState(page)).toEqual({ paths: [], notificationIds: [], recoveryKey: null });
 
   await app.tapControls('I understand and accept');
   await app.fillField('Your name', 'Alex');

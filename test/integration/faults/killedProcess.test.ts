@@ -4,6 +4,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { buildSync } from 'esbuild';
+
 import { createRandom } from '../../../dev/demo/createRandom';
 import { createBackupBytes } from '../../fakes/backupHelpers';
 import { openDiskServices } from '../../fakes/openDiskServices';
@@ -43,12 +45,20 @@ async function recordReferenceCycle(backupPath) {
   return steps;
 }
 
-async function startWriter(rootDirectory, backupPath) {
-  const child = spawn(
-    process.execPath,
-    ['--require', 'tsx/cjs', require.resolve('./writerProcess.ts'), rootDirectory, backupPath],
-    { stdio: ['pipe', 'pipe', 'inherit'] },
-  );
+/** A bundle starts three times faster than the TypeScript modules do. */
+function bundleWriter() {
+  const outfile = join(createTemporaryDirectory(), 'writerProcess.cjs');
+  const entryPoints = [require.resolve('./writerProcess.ts')];
+  buildSync({ entryPoints, outfile, bundle: true, platform: 'node', external: ['libsql', 'sharp'] });
+  return outfile;
+}
+
+/** Returns the state and the problems that the new process found after its start-up. */
+async function startWriter(nodeArguments) {
+  const child = spawn(process.execPath, nodeArguments, {
+    env: { ...process.env, NODE_PATH: join(__dirname, '../../../node_modules') },
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
   const lines = createInterface({ input: child.stdout })[Symbol.asyncIterator]();
   writer = { child, lines, exitPromise: once(child, 'close') };
   return JSON.parse((await lines.next()).value);
@@ -77,21 +87,21 @@ test(
   `after each of ${KILL_COUNT} kills, every acknowledged operation is stored and the next one is whole or absent`,
   async () => {
     const random = createRandom(KILL_SEED);
-    const rootDirectory = createTemporaryDirectory();
     const backupPath = join(createTemporaryDirectory(), 'backup');
+    const nodeArguments = [bundleWriter(), createTemporaryDirectory(), backupPath];
     const steps = await recordReferenceCycle(backupPath);
     let stepIndex = 0;
     const getStep = (offset) => steps[(stepIndex + offset) % steps.length];
     const outcomeCounts = {};
 
-    await startWriter(rootDirectory, backupPath);
+    await startWriter(nodeArguments);
     for (let killIndex = 0; killIndex < KILL_COUNT; killIndex += 1) {
       const operationNames = Array.from({ length: 2000 }, (_, offset) => getStep(offset).operationName);
       const targetCount = random.nextInteger(1, steps.length);
       const delayMs = (getStep(targetCount).durationMs * random.nextInteger(0, 1000)) / 1000;
       stepIndex += await runUntilKilled(operationNames, targetCount, delayMs);
 
-      const { state, problems } = await startWriter(rootDirectory, backupPath);
+      const { state, problems } = await startWriter(nodeArguments);
       const { operationName, initialState } = getStep(0);
       const isCommitted = JSON.stringify(state) === JSON.stringify(getStep(1).initialState);
       expect({ operationName, problems }).toEqual({ operationName, problems: NO_PROBLEMS });
