@@ -52,7 +52,7 @@ function StatusHeader({ lastBackupAt, pendingChangeCount }: BackupStatus): React
         icon="save"
         tone="secondary"
         title="No backup yet"
-        subtitle="If this phone is lost or broken, your records go with it."
+        subtitle="Without one, a lost or broken phone takes your records with it."
       />
     );
   }

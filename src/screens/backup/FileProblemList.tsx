@@ -13,7 +13,7 @@ export function FileProblemList({ problems }: { problems: FileProblem[] }): Reac
       <Notice
         icon="warning"
         tone="caution"
-        title={`${formatCount(problems.length, 'file')} couldn’t be backed up intact`}
+        title={`${formatCount(problems.length, 'file')} missing or damaged`}
         message="Everything else is in this backup. Keep your earlier backups: they may hold a good copy."
       />
       <DetailCard title="Files with a problem">

@@ -7,6 +7,7 @@ import { useServices } from '../../context/ServicesContext';
 import { confirmRecoveryKey } from '../../services/backup/recoveryKeys';
 import { RecoveryKeyCard } from './RecoveryKeyCard';
 import { RecoveryKeyField } from './RecoveryKeyField';
+import { useKeyPrinter } from './useKeyPrinter';
 import { useRecoveryKeyForm } from './useRecoveryKeyForm';
 
 type KeySetupStepsProps = { recoveryKey: string; onKeyStored(): void };
@@ -14,6 +15,7 @@ type KeySetupStepsProps = { recoveryKey: string; onKeyStored(): void };
 /** Shows `recoveryKey`, then hides it, and stores it once the user has typed it back. */
 export function KeySetupSteps({ recoveryKey, onKeyStored }: KeySetupStepsProps): ReactElement {
   const services = useServices();
+  const printKey = useKeyPrinter();
   const [isKeyVisible, setIsKeyVisible] = useState(true);
   const form = useRecoveryKeyForm(async (typedKey) => {
     await confirmRecoveryKey(services, recoveryKey, typedKey);
@@ -32,6 +34,7 @@ export function KeySetupSteps({ recoveryKey, onKeyStored }: KeySetupStepsProps):
         <RecoveryKeyCard
           heading={{ overline: 'Step 1 of 2', title: 'Write this key down' }}
           recoveryKey={recoveryKey}
+          onPrint={printKey}
         />
         <Notice
           icon="key"

@@ -1,23 +1,22 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Button, FormCard, Row } from '../../components';
 import { defineStyles } from '../../context/AppThemeContext';
-import { useServices } from '../../context/ServicesContext';
 import { groupBase32 } from '../../domain/base32';
-import { deleteRecoveryKeyPdf, shareRecoveryKeyPdf } from '../../services/backup/recoveryKeyPdf';
 import { RADIUS, SPACING } from '../../theme';
 
-type RecoveryKeyCardProps = { heading: { overline: string; title: string }; recoveryKey: string };
+type RecoveryKeyCardProps = {
+  heading: { overline: string; title: string };
+  recoveryKey: string;
+  onPrint(recoveryKey: string): unknown;
+};
 
-export function RecoveryKeyCard({ heading, recoveryKey }: RecoveryKeyCardProps): ReactElement {
+export function RecoveryKeyCard({ heading, recoveryKey, onPrint }: RecoveryKeyCardProps): ReactElement {
   const styles = useStyles();
-  const services = useServices();
-  useEffect(() => () => void deleteRecoveryKeyPdf(services).catch(() => undefined), [services]);
-
   return (
     <FormCard heading={heading}>
-      <Row role="group" aria-label="Recovery key" gap="sm" wrap>
+      <Row role="group" aria-label="Recovery key" wrap style={styles.grid}>
         {groupBase32(recoveryKey)
           .split('-')
           .map((group, index) => (
@@ -27,9 +26,9 @@ export function RecoveryKeyCard({ heading, recoveryKey }: RecoveryKeyCardProps):
               accessible
               role="img"
               aria-label={`Group ${index + 1}: ${[...group].join(' ')}`}
-              style={styles.group}
+              style={styles.cell}
             >
-              <AppText variant="sheetTitle" style={styles.groupText}>
+              <AppText variant="sheetTitle" align="center" style={styles.group}>
                 {group}
               </AppText>
             </View>
@@ -38,24 +37,20 @@ export function RecoveryKeyCard({ heading, recoveryKey }: RecoveryKeyCardProps):
       <AppText variant="caption" color="onSurfaceVariant">
         Read across each row, from the top. Capitals and spaces don’t matter.
       </AppText>
-      <Button
-        variant="secondary"
-        icon="print-outline"
-        label="Print"
-        onPress={() => shareRecoveryKeyPdf(services, recoveryKey)}
-      />
+      <Button variant="secondary" icon="print-outline" label="Print" onPress={() => onPrint(recoveryKey)} />
     </FormCard>
   );
 }
 
 const useStyles = defineStyles((theme) => ({
+  grid: { margin: -SPACING.xs },
+  // Two equal columns, or one when large text does not fit.
+  cell: { flexGrow: 1, minWidth: '50%', padding: SPACING.xs },
   group: {
-    flexGrow: 1,
-    minWidth: '45%',
-    alignItems: 'center',
     padding: SPACING.md,
+    overflow: 'hidden',
     borderRadius: RADIUS.input,
     backgroundColor: theme.page,
+    letterSpacing: 2,
   },
-  groupText: { letterSpacing: 2 },
 }));

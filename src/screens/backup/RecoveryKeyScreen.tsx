@@ -8,9 +8,12 @@ import { requestConfirmation } from '../../stores/dialogStore';
 import { showToast } from '../../stores/toastStore';
 import { KeySetupSteps } from './KeySetupSteps';
 import { RecoveryKeyCard } from './RecoveryKeyCard';
+import { useKeyPrinter } from './useKeyPrinter';
 
 export function RecoveryKeyScreen(): ReactElement {
   const services = useServices();
+  // Android's share sheet sends the app to the background, which unmounts the card while the PDF is still needed.
+  const printKey = useKeyPrinter();
   const hasKeyQuery = useServiceQuery(async () => (await getStoredRecoveryKey(services)) !== null, { topics: [] });
   const [visibleKey, setVisibleKey] = useState<string | null>(null);
   const [unconfirmedKey, setUnconfirmedKey] = useState<string | null>(null);
@@ -50,6 +53,7 @@ export function RecoveryKeyScreen(): ReactElement {
         <RecoveryKeyCard
           heading={{ overline: 'Keep it private', title: 'Your recovery key' }}
           recoveryKey={visibleKey}
+          onPrint={printKey}
         />
         <Notice
           icon="key"

@@ -49,17 +49,23 @@ async function replaceTables(
   await applyMigrations(transaction.connection, manifest.databaseVersion, DATABASE_VERSION);
 }
 
+/** A row whose path was damaged before the backup is restored as it is, provided that the path leads to no file. */
+async function isSafePath({ fileStore }: Services, path: string): Promise<boolean> {
+  return isFileMemberName(path) || (!path.includes('..') && (await fileStore.getFileSize(path)) === null);
+}
+
 /** Throws unless the backup accounts for every path in `restoredFiles`, and none belongs to another existing file. */
-function assertRestorableFiles(
+async function assertRestorableFiles(
+  services: Services,
   { members, fileProblems }: StagedRestore,
   restoredFiles: ReferencedFile[],
   existingFiles: ReferencedFile[],
-): void {
+): Promise<void> {
   const listedPaths = new Set([...members.map(({ name }) => name), ...fileProblems.map(({ path }) => path)]);
   const existingHashes = new Map(existingFiles.map((file) => [file.fileUri, file.sha256]));
   for (const file of restoredFiles) {
     for (const path of listAttachmentPaths(file)) {
-      if (!isFileMemberName(path) || !listedPaths.has(path))
+      if (!listedPaths.has(path) || !(await isSafePath(services, path)))
         throw new BackupFileError('invalidContent', `A row refers to ${path}, which is not a file of the backup`);
       if (existingHashes.has(path) && (path !== file.fileUri || existingHashes.get(path) !== file.sha256))
         throw new BackupFileError('conflictingFile', `${path} is in use by an attachment with another sha256`);
@@ -120,7 +126,7 @@ export async function applyRestore(
       await upsertSettings(transaction, { lastBackup: convertToLastBackup(staged.manifest) });
 
       const restoredFiles = await selectReferencedFiles(transaction);
-      assertRestorableFiles(staged, restoredFiles, existingFiles);
+      await assertRestorableFiles(services, staged, restoredFiles, existingFiles);
       await installFiles(
         services,
         staged,

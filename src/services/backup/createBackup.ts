@@ -11,6 +11,7 @@ import {
 import type { DatabaseHandle } from '../../db/Repository';
 import {
   FILE_PROBLEMS_MEMBER,
+  isFileMemberName,
   MANIFEST_MEMBER,
   MAX_MEMBER_BYTES,
   TABLE_MEMBER_PREFIX,
@@ -31,7 +32,7 @@ import { openBackupSource } from './backupSource';
 import { createPhaseReporter, type PhaseReporter } from './createPhaseReporter';
 import { assertAvailableSpace } from './fileAccess';
 
-// The file stays until the next backup or start-up, because on Android a recipient reads it after the share sheet closes.
+// Emptied only by the next backup or start-up, because on Android a recipient reads the file after the sheet closes.
 const BACKUP_DIRECTORY = `${TEMPORARY_DIRECTORY}/backup`;
 const ESTIMATED_THUMBNAIL_BYTES = 32 * 1024;
 
@@ -76,8 +77,9 @@ async function writeSnapshot(
   return selectReferencedFiles(handle);
 }
 
-/** Returns null when the file is absent, unreadable or too large to be the one that was attached. */
+/** Returns null when `path` is damaged, or the file is absent, unreadable or too large to be an attachment. */
 async function readOptionalFile(fileStore: FileStore, path: string): Promise<Uint8Array | null> {
+  if (!isFileMemberName(path)) return null;
   try {
     const byteCount = await fileStore.getFileSize(path);
     return byteCount !== null && byteCount <= MAX_MEMBER_BYTES ? await fileStore.readFile(path) : null;

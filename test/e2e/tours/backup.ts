@@ -39,13 +39,14 @@ export const visitScreens: Tour = async (app, inspectScreen, hasRecords) => {
   await app.expectTexts('Encrypting attachments…');
   await inspectScreen('progress');
   await failRead.evaluate((reject) => reject(new Error('EIO')));
-  await app.expectTexts('Your backup is ready', '1 file couldn’t be backed up intact');
+  await app.expectTexts('Your backup is ready', '1 file missing or damaged');
   await inspectScreen('ready');
   const file = await app.downloadFile('Save');
   await app.tapControls('Done');
   await inspectScreen('more');
   await app.tapControls(/^Back up/);
   await app.seedRecords('note', [{ title: 'Newer', body: '', occurredAt: '2027-01-15T12:00:00-06:00' }]);
+  await app.expectTexts('1 change since then');
   await inspectScreen('overview');
   await app.tapControls(/^Recovery key/, 'Show key');
   await app.expectTexts('Your recovery key');

@@ -67,3 +67,14 @@ test('restoring a backup with damaged and missing files keeps the intact copies 
   await restoreBackupBytes(services, damagedBackup);
   expect(await readStoredState(services)).toEqual(intactState);
 });
+
+test('a row with a damaged path is reported, and does not prevent the restore', async () => {
+  await services.repository.runQuery(({ connection }) =>
+    connection.executeScript(`UPDATE attachments SET fileUri = upper(fileUri) WHERE fileName = 'd.jpg'`),
+  );
+  const target = await createEmptyServices();
+  const staged = await stageBackupBytes(target, await createBackupBytes(services));
+  expect(staged.fileProblems.at(-1)).toMatchObject({ fileName: 'd.jpg', kind: 'missing' });
+  await applyRestore(target, staged);
+  expect((await readStoredState(target)).tables).toEqual((await readStoredState(services)).tables);
+});

@@ -159,6 +159,13 @@ test.each([
   expectRefusal(replaceText(name, pattern, replacement), 'invalidContent'),
 );
 
+test.each(['evenkeel.db', '../other'])('a row that points to %s, which is listed as missing', async (path) => {
+  jest.spyOn(services.fileStore, 'getFileSize').mockImplementation(async (name) => (name === 'evenkeel.db' ? 1 : null));
+  const members = decodeBackup(replaceText('tables/attachments', attachment.fileUri, path), TEST_RECOVERY_KEY);
+  members.at(-1).content = Buffer.from(JSON.stringify([{ path, fileName: 'order.pdf', kind: 'missing' }]));
+  await expectRefusal(encodeBackup(members, TEST_RECOVERY_KEY), 'invalidContent');
+});
+
 test('an absent member, or one after the last', async () => {
   for (const absentName of [attachment.fileUri, 'problems.json'])
     await expectRefusal(
