@@ -52,10 +52,10 @@ test.describe('with a schedule set up one week ago', () => {
     expect(app.tapCount).toBe(4);
   });
 
-  test('a week of days is confirmed in at most 3 taps', async ({ app }) => {
-    await app.tapControls(/^Days to confirm 7$/i, /^Confirm all/);
+  test('a week of days is confirmed in 3 taps', async ({ app }) => {
+    await app.tapControls(/^Days to confirm 7$/i, /^Confirm all/, 'Confirm');
     await app.expectTexts(/caught up/i);
-    expect(app.tapCount).toBeLessThanOrEqual(3);
+    expect(app.tapCount).toBe(3);
     await app.tapControls('Back');
     await expect(app.findControl(/^Days to confirm 0$/i)).toBeVisible();
   });

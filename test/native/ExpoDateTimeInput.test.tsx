@@ -5,12 +5,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ExpoDateTimeInput } from '../../src/platform/expo/ExpoDateTimeInput';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn().mockResolvedValue(true) },
-}));
-
 function openPicker(mode, value) {
   const onChange = jest.fn();
   jest.clearAllMocks();

@@ -7,7 +7,16 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import '../../index';
 import { createLibsqlDriver } from '../fakes/createLibsqlDriver';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: jest.fn(),
+  isRunningInExpoGo: () => false,
+}));
+// jest-expo's generated mock returns a promise from this synchronous function.
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+}));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: null }],
