@@ -18,5 +18,5 @@ export function SectionHeader({ title, action }: { title: string; action?: Butto
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -SPACING.sm, columnGap: SPACING.md },
+  header: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center', marginBottom: -SPACING.sm, columnGap: SPACING.md },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText, Column, Icon, Touchable } from '../../components';
 import { defineStyles } from '../../context/AppThemeContext';
-import { RADIUS } from '../../theme';
+import { RADIUS, SPACING } from '../../theme';
 
 export function LogActionCard({ title, onPress }: { title: string; onPress(): void }): ReactElement {
   const styles = useStyles();
@@ -29,8 +29,10 @@ const useStyles = defineStyles((theme) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
-    padding: 18,
+    gap: SPACING.md,
+    paddingVertical: 18,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
     borderRadius: RADIUS.hero,
     backgroundColor: theme.brandFill,
   },
