@@ -10,12 +10,16 @@ import { createLibsqlDriver } from '../fakes/createLibsqlDriver';
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   registerRootComponent: jest.fn(),
-  isRunningInExpoGo: () => false,
 }));
-// jest-expo's generated mock returns a promise from this synchronous function.
+// jest-expo has no mock of this library's Android modules.
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: {},
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
+  getPermissionsAsync: async () => ({ status: 'undetermined', canAskAgain: true }),
+  getPresentedNotificationsAsync: async () => [],
+  setNotificationHandler: jest.fn(),
 }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({
