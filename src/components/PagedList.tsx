@@ -33,6 +33,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={query.data}
       keyExtractor={getItemKey}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}

@@ -5,11 +5,15 @@ import { expoDeviceLocale } from '../../src/platform/expo/expoDeviceLocale';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
 
-test('getTimeZone returns the new zone after the device changes it', () => {
-  getCalendars
-    .mockReturnValueOnce([{ timeZone: 'Pacific/Auckland' }])
-    .mockReturnValueOnce([{ timeZone: 'Asia/Kathmandu' }]);
-  expect([expoClock.getTimeZone(), expoClock.getTimeZone()]).toEqual(['Pacific/Auckland', 'Asia/Kathmandu']);
+test('getTimeZone resolves the default zone through Intl once after each change of the device zone', () => {
+  const resolvedOptionsSpy = jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions');
+  for (const timeZone of ['US/Pacific', 'US/Pacific', 'Asia/Kolkata']) {
+    getCalendars.mockReturnValue([{ timeZone }]);
+    resolvedOptionsSpy.mockReturnValue({ timeZone });
+    expect(expoClock.getTimeZone()).toBe(timeZone);
+  }
+  expect(resolvedOptionsSpy).toHaveBeenCalledTimes(2);
+  resolvedOptionsSpy.mockRestore();
 });
 
 test('getPreferences converts firstWeekday to zero-based and passes a null currency through', () => {

@@ -22,6 +22,9 @@ export function DatabaseErrorScreen({ error, onRetry }: { error: unknown; onRetr
         </AppText>
         <Button label="Try again" icon="refresh" onPress={onRetry} />
       </Card>
+      <AppText variant="caption" color="onSurfaceVariant" align="center">
+        If you have a backup file and its recovery key, you can also restore it in Evenkeel on another phone.
+      </AppText>
     </Screen>
   );
 }
