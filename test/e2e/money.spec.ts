@@ -107,7 +107,9 @@ test('one transfer is spread over the open expenses, and a dispute stays beside 
     buildExpense({ date: '2027-01-03' }),
     buildExpense({ date: '2026-12-20', paidBy: 'coparent', amountMinor: 1000 }),
   ]);
-  await app.tapControls('Record payment', 'Jordan paid you');
+  await app.tapControls('Record payment', 'You paid Jordan');
+  await app.expectTexts('$5.00 is left on 1 expense.');
+  await app.tapControls('Jordan paid you');
   await app.fillField('Amount', '70');
   await app.expectTexts('$50.00 · Paid in full', '$20.00 · $30.00 left');
   await app.tapControls('Save payment');

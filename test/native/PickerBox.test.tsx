@@ -1,6 +1,6 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { PickerBox } from '../../src/components/inputs/PickerBox';
 
@@ -9,7 +9,7 @@ const CHOICES = [
   { value: 120, label: '2 hours' },
 ];
 
-test('reports the value of the choice that the native picker selects', async () => {
+test('reports the selected choice, and unmounts the native picker when the app leaves the foreground', async () => {
   const onChange = jest.fn();
   render(<PickerBox label="Reminder" choices={CHOICES} value={60} onChange={onChange} />);
 
@@ -21,4 +21,8 @@ test('reports the value of the choice that the native picker selects', async () 
     fireEvent(await screen.findByLabelText('Reminder'), 'select', { nativeEvent: { position: 1 } });
   }
   expect(onChange.mock.calls).toEqual([[120]]);
+
+  const picker = screen.getByLabelText('Reminder');
+  act(() => jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('background'));
+  expect(screen.queryByLabelText('Reminder') === picker).toBe(false);
 });

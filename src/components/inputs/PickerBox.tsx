@@ -1,5 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { AppState, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { Picker } from '@react-native-picker/picker';
 
@@ -29,10 +29,20 @@ export function PickerBox<Value extends string | number>({
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const [isActive, setIsActive] = useState(false);
+  const [pickerKey, setPickerKey] = useState(0);
   const { label, error } = frameProps;
   const valueLabel = choices.find((choice) => choice.value === value)?.label ?? '';
   const isWheel = Platform.OS === 'ios';
   const items = useMemo(() => choices.map((choice) => <Picker.Item key={choice.value} {...choice} />), [choices]);
+
+  // Android's list is a native dialog, which would be drawn above the lock screen. Remounting the Picker dismisses it.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => {
+      setIsActive(false);
+      setPickerKey((key) => key + 1);
+    });
+    return () => subscription.remove();
+  }, []);
 
   // The index preserves the type of a numeric value, which some platforms report as a string.
   function selectIndex(index: number): void {
@@ -69,6 +79,7 @@ export function PickerBox<Value extends string | number>({
         )}
         {(!isWheel || isActive) && (
           <Picker
+            key={pickerKey}
             accessibilityLabel={label}
             prompt={label}
             selectedValue={value}

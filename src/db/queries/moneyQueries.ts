@@ -31,11 +31,16 @@ export async function selectExpensePage(
   { status, category }: ExpenseFilter,
   { cursor, limit }: PageRequest<ExpenseCursor>,
 ): Promise<Page<ExpenseAccount, ExpenseCursor>> {
+  // The unary plus makes the planner use the status index, which skips paid expenses, instead of the category index.
+  const categoryTerm = status !== null && status !== 'paid' ? sql`+${expenses.category}` : expenses.category;
   const accounts = await selectExpenseAccounts(handle, {
-    where: { status: status ?? undefined, category: category ?? undefined },
-    condition: cursor
-      ? sql`(${expenses.date}, rowid) < (${cursor.date}, (select rowid from ${expenses} where id = ${cursor.id}))`
-      : undefined,
+    where: { status: status ?? undefined },
+    condition: and(
+      category === null ? undefined : sql`${categoryTerm} = ${category}`,
+      cursor
+        ? sql`(${expenses.date}, rowid) < (${cursor.date}, (select rowid from ${expenses} where id = ${cursor.id}))`
+        : undefined,
+    ),
     dateOrder: 'descending',
     limit: limit + 1,
   });

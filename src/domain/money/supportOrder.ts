@@ -75,6 +75,17 @@ export const supportOrderDefinition: RecordDefinition<typeof supportOrderSchema>
   fields: [
     { label: 'Paid by', kind: 'formatted', formatValue: ({ payer }, { names }) => names[payer] },
     ...AMOUNT_FIELDS,
+    {
+      label: 'Changed amounts',
+      kind: 'formatted',
+      formatValue: ({ amountChanges, currency }, { formatter }) =>
+        amountChanges
+          .map(
+            ({ amountMinor, effectiveFrom }) =>
+              `${formatter.formatMoney(amountMinor, currency)} from ${formatter.formatDate(effectiveFrom)}`,
+          )
+          .join('; '),
+    },
     { label: 'How often', kind: 'choice', formatValue: (order) => SUPPORT_FREQUENCY_LABELS[order.frequency] },
     {
       label: 'First due date',
@@ -90,17 +101,6 @@ export const supportOrderDefinition: RecordDefinition<typeof supportOrderSchema>
       label: 'End date',
       kind: 'formatted',
       formatValue: ({ endDate }, { formatter }) => (endDate ? formatter.formatDate(endDate) : ''),
-    },
-    {
-      label: 'Changed amounts',
-      kind: 'formatted',
-      formatValue: ({ amountChanges, currency }, { formatter }) =>
-        amountChanges
-          .map(
-            ({ amountMinor, effectiveFrom }) =>
-              `${formatter.formatMoney(amountMinor, currency)} from ${formatter.formatDate(effectiveFrom)}`,
-          )
-          .join('; '),
     },
     { label: 'Note', kind: 'freeText', formatValue: (order) => order.note },
   ],

@@ -8,8 +8,10 @@ import { listCurrencies } from '../../domain/money/currency';
 
 const CURRENCY_CHOICES = listCurrencies().map(({ code, name }) => ({ value: code, label: `${code} · ${name}` }));
 
-export function AmountField<Values extends FieldValues>(props: BoundFieldProps<Values>): ReactElement {
-  return <TextField {...props} inputMode="decimal" selectTextOnFocus />;
+export function AmountField<Values extends FieldValues>(
+  props: BoundFieldProps<Values> & { selectTextOnFocus?: boolean },
+): ReactElement {
+  return <TextField {...props} inputMode="decimal" />;
 }
 
 export function CurrencyField<Values extends FieldValues>(props: Omit<BoundFieldProps<Values>, 'label'>): ReactElement {

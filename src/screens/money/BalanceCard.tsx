@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, ButtonRow, QueryContent } from '../../components';
+import { QueryContent } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import { describeBalance, type CurrencyBalance } from '../../domain/money';
 import type { DisplayContext } from '../../domain/recordDefinition';
@@ -28,17 +28,25 @@ export function BalanceCard(): ReactElement {
   const navigation = useNavigation();
   const profile = useProfile();
   const query = useServiceQuery(getBalanceSummary, { topics: MONEY_TOPICS });
+  const statementAction = {
+    label: 'Statement',
+    icon: 'list',
+    onPress: () => navigation.navigate('Statement'),
+  } as const;
+  const transferAction = {
+    label: 'Record payment',
+    icon: 'add-circle-outline',
+    onPress: () => navigation.navigate('TransferForm'),
+  } as const;
   return (
     <QueryContent query={query} placeholderCount={2}>
       {(balances) => (
-        <AmountCard figures={balances.map((balance) => buildBalanceFigure(balance, profile))}>
-          <ButtonRow>
-            <Button variant="compact" label="Statement" onPress={() => navigation.navigate('Statement')} />
-            {balances.some(({ openCount }) => openCount > 0) && (
-              <Button variant="compact" label="Record payment" onPress={() => navigation.navigate('TransferForm')} />
-            )}
-          </ButtonRow>
-        </AmountCard>
+        <AmountCard
+          figures={balances.map((balance) => buildBalanceFigure(balance, profile))}
+          actions={
+            balances.some(({ openCount }) => openCount > 0) ? [statementAction, transferAction] : [statementAction]
+          }
+        />
       )}
     </QueryContent>
   );

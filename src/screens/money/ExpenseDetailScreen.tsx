@@ -7,7 +7,7 @@ import { joinDetails } from '../../domain/text';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { getExpenseItem, MONEY_TOPICS } from '../../services/money';
-import { describePayer, getExpenseAppearance, getStatusPill } from './moneyAppearance';
+import { describePayer, getExpenseAppearance, listExpensePills } from './moneyAppearance';
 import { RepaymentCard } from './RepaymentCard';
 import { useCascadeDeletion } from './useCascadeDeletion';
 
@@ -32,7 +32,7 @@ export function ExpenseDetailScreen({ route, navigation }: ScreenProps<'ExpenseD
             `${describePayer(expense.paidBy, names)} ${formatter.formatMoney(expense.amountMinor, expense.currency)}`,
             formatter.formatDate(expense.date),
           ),
-          pill: getStatusPill(expense, profile),
+          pill: itemQuery.data && listExpensePills(itemQuery.data, profile)[0],
         };
         return (
           <RecordDetailScreen

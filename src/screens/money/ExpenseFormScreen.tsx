@@ -46,7 +46,7 @@ function ExpenseForm({ existing }: { existing: RecordDetail<'expense'> | null })
           control={control}
           name="recurringMonthly"
           label="Repeats monthly"
-          hint="Marking it paid adds next month’s"
+          hint="Marking it paid adds next month’s expense"
         />
       </FormCard>
       <WritingTip message="Say what it was, which child it was for and who was paid. Attach the receipt." />

@@ -13,14 +13,6 @@ import { ExpenseFilterBar } from './ExpenseFilterBar';
 import { ExpenseRow } from './ExpenseRow';
 import { SupportRows } from './SupportRows';
 
-const LIST_HEADER = (
-  <>
-    <BalanceCard />
-    <SupportRows />
-    <ExpenseFilterBar />
-  </>
-);
-
 export function MoneyScreen(): ReactElement {
   const navigation = useNavigation();
   const filter = useExpenseFilterStore();
@@ -29,8 +21,16 @@ export function MoneyScreen(): ReactElement {
     topics: MONEY_TOPICS,
   });
   const openForm = (): void => navigation.navigate('ExpenseForm');
+  const isFiltered = Object.values(filter).some(Boolean);
 
-  const emptyContent = Object.values(filter).some(Boolean) ? (
+  const header = (
+    <>
+      <BalanceCard />
+      <SupportRows />
+      {(isFiltered || query.data?.length !== 0) && <ExpenseFilterBar />}
+    </>
+  );
+  const emptyContent = isFiltered ? (
     <StatusMessage
       icon="search-outline"
       title="No matching expenses"
@@ -50,7 +50,7 @@ export function MoneyScreen(): ReactElement {
     <Screen title="Money" action={{ label: 'New expense', icon: 'add', onPress: openForm }} scrollable={false}>
       <PagedList
         query={query}
-        header={LIST_HEADER}
+        header={header}
         getItemKey={(item) => item.expense.id}
         renderItem={(item) => <ExpenseRow item={item} />}
         emptyContent={emptyContent}

@@ -51,7 +51,7 @@ function PaymentForm({ target, summary, existing }: PaymentFormProps): ReactElem
   return (
     <FormScreen form={form} saveLabel="Save payment">
       <FormCard heading={{ overline: describePaymentDirection(summary.payer, names), title: summary.title }}>
-        <AmountField control={form.control} name="amountMinor" label="Amount" hint={hint} />
+        <AmountField control={form.control} name="amountMinor" label="Amount" hint={hint} selectTextOnFocus />
       </FormCard>
       <PaymentFields form={form} />
     </FormScreen>

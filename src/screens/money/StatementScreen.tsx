@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { ChipGroup, PagedList, Screen, SectionHeader, StatusMessage } from '../../components';
+import { ChipGroup, PagedList, Screen, StatusMessage } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import { createEmptyBalance } from '../../domain/money';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
@@ -34,7 +34,6 @@ export function StatementScreen({ navigation }: ScreenProps<'Statement'>): React
         />
       )}
       <AmountCard figures={[buildBalanceFigure(balance, profile)]} />
-      <SectionHeader title="Expenses and payments" />
     </>
   );
   return (

@@ -60,7 +60,7 @@ export function describeNextInstallment({ nextInstallment }: SupportTotals, prof
   return nextInstallment ? `Next due ${formatShortDate(nextInstallment.dueDate, profile)}` : 'No more due dates';
 }
 
-export function getStatusPill({ status, requestedAt, paidAt }: Expense, profile: ProfileState): PillProps {
+function getStatusPill({ status, requestedAt, paidAt }: Expense, profile: ProfileState): PillProps {
   const statusDate = status === 'requested' ? requestedAt : paidAt;
   const waitingDays = status === 'requested' && requestedAt ? countDaysBetween(requestedAt, profile.today) : 0;
   const label = EXPENSE_STATUS_LABELS[status] + (statusDate ? ` ${formatShortDate(statusDate, profile)}` : '');

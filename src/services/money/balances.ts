@@ -38,6 +38,8 @@ export function getStatement({ repository }: Services, dateRange?: DateRange | n
   );
 }
 
+/** Returns the largest debt first. */
 export async function listOpenDebts({ repository }: Services): Promise<Debt[]> {
-  return listDebts(await repository.runQuery(selectUnsettledAccounts));
+  const debts = listDebts(await repository.runQuery(selectUnsettledAccounts));
+  return debts.sort((first, second) => second.remainingMinor - first.remainingMinor);
 }
