@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { getPrintServerPort } from '../../dev/server/ports';
 import { createTestImage } from '../fakes/recordBuilders';
 import type { AppDriver } from './support/AppDriver';
 import {
   answerPrompt,
   emitLifecycleState,
+  getSchedulerState,
   setAuthenticationResult,
   simulateBackground,
   waitForPrompt,
@@ -67,9 +69,10 @@ test.describe('with the lock on', () => {
     context,
     baseURL,
   }) => {
-    // Images are part of the app on a phone. Here the dev server holds them, so they bypass the offline mode.
+    // On a phone, images and printing are local. Here two loopback servers provide them, so they bypass offline mode.
+    const printServerPort = getPrintServerPort(Number(new URL(baseURL as string).port));
     await context.route(
-      (url) => url.href.startsWith(`${baseURL}/assets`),
+      (url) => url.href.startsWith(`${baseURL}/assets`) || url.host === `127.0.0.1:${printServerPort}`,
       async (route) => route.fulfill({ response: await route.fetch() }),
     );
     await context.setOffline(true);
@@ -84,16 +87,22 @@ test.describe('with the lock on', () => {
     await app.tapControls('Save note');
     await app.expectScreen('Log');
 
-    await app.tapControls('Schedule');
-    await app.expectScreen('Schedule');
+    await app.tapControls('Schedule', 'Pattern', 'Save pattern');
+    await expect(app.findControl(/January 15.*(Sam|Jordan)/)).toBeVisible();
 
-    await app.tapControls('Money');
-    await app.expectScreen('Money');
+    await app.tapControls('Money', 'New expense', 'Medical');
+    await app.fillField('Amount', '100');
+    await app.tapControls('Save expense');
+    await app.expectTexts('Jordan owes you', '$50.00');
 
     await app.tapControls('More', /^Court dates/, 'Add a court date', '2 hours', 'Save court date');
     await app.expectScreen('Court dates');
+    await expect.poll(async () => (await getSchedulerState(page)).notifications).toHaveLength(1);
 
-    await app.tapControls('Back', 'Dashboard', /^Written offline/);
+    await app.tapControls('Back', /^Export/, 'Generate PDF');
+    await expect(app.findByRole('img', 'Page 1').locator('canvas')).toBeVisible({ timeout: 120_000 });
+
+    await app.tapControls('Back', 'Back', 'Dashboard', /^Written offline/);
     await app.expectScreen('Note');
   });
 

@@ -2,8 +2,18 @@ import type { ReactElement } from 'react';
 
 import { useWatch, type Control } from 'react-hook-form';
 
-import { AppText, ChipGroup, Column, FieldFrame, FormCard, Icon, Notice, Row, useBoundField } from '../../components';
-import { PickerBox } from '../../components/inputs/PickerBox';
+import {
+  AppText,
+  ChipGroup,
+  Column,
+  FieldFrame,
+  FormCard,
+  Icon,
+  Notice,
+  PickerBox,
+  Row,
+  useBoundField,
+} from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatReminderOffset, type CourtEventFields } from '../../domain/court/courtEvent';
