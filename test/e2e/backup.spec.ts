@@ -83,10 +83,7 @@ test('backup and restore: every record, version and attachment returns after Del
   expect(await readBrowserState(app)).toEqual(expectedState);
 });
 
-test('the key is stored only once it has been typed back while hidden, and its PDF is deleted', async ({
-  app,
-  page,
-}) => {
+test('the key is stored only once it has been typed back while hidden, and no file remains', async ({ app, page }) => {
   await app.launchApp();
   await app.tapControls('More', /^Back up/, 'Back up now');
   const recoveryKey = await readShownKey(app);
@@ -108,16 +105,24 @@ test('the key is stored only once it has been typed back while hidden, and its P
   await app.tapControls('Confirm key');
   await app.expectTexts('Your backup is ready');
   expect(await getStoredKey(app)).toBe(recoveryKey);
-  await expect.poll(listPaths).not.toContain('temporary/Recovery-key.pdf');
+  await app.tapControls('Back');
+  await expect.poll(listPaths).toEqual([]);
   expect(JSON.stringify(await readBrowserState(app))).not.toContain(recoveryKey);
 });
 
-test('a shared backup counts only after the user confirms it, and the next one asks for no key', async ({ app }) => {
+test('a shared backup ends the reminder once the user confirms it, and the next one needs no key', async ({ app }) => {
   await app.launchApp();
+  await app.setClock('2027-01-30T09:00:00-06:00');
+  await app.tapControls(/^Time for a backup/);
+  await app.expectScreen('Back up');
+  await app.tapControls('Back');
   await createFirstBackup(app);
   await app.tapControls('Share', 'Not yet');
   await app.expectTexts('Not saved yet');
-  await app.tapControls('Share', 'Yes', 'Done', /^Back up Last backup: Jan 15, 2027/);
+  await app.tapControls('Share', 'Yes', 'Done', 'Dashboard');
+  await app.expectScreen('Dashboard');
+  await expect(app.findByText('Time for a backup')).toHaveCount(0);
+  await app.tapControls('More', /^Back up Last backup: Jan 30, 2027/);
   await app.expectTexts('Up to date');
 
   await app.setConditions({ isDiskFull: true });

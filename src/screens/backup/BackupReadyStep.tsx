@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 
@@ -7,7 +8,7 @@ import { useProfile } from '../../context/ProfileContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatByteCount, joinDetails } from '../../domain/text';
 import { recordBackup } from '../../services/backup/backupStatus';
-import type { CreatedBackup } from '../../services/backup/createBackup';
+import { discardBackup, type CreatedBackup } from '../../services/backup/createBackup';
 import { showDialog } from '../../stores/dialogStore';
 import { FileActions } from '../export/FileActions';
 import { FileProblemList } from './FileProblemList';
@@ -27,8 +28,13 @@ export function BackupReadyStep({ backup }: { backup: CreatedBackup }): ReactEle
   const navigation = useNavigation();
   const { manifest, file, byteCount, fileProblems } = backup;
   const isSaved = useProfile().settings.lastBackup?.createdAt === manifest.createdAt;
+  const isFileInUseRef = useRef(false);
+
+  useEffect(() => () => void (isFileInUseRef.current || discardBackup(services, backup)), [services, backup]);
 
   async function recordDelivery(outcome: 'saved' | 'unknown'): Promise<void> {
+    // An Android recipient can upload from this file long after the share sheet has closed.
+    if (Platform.OS === 'android' && outcome === 'unknown') isFileInUseRef.current = true;
     if (!isSaved && (outcome === 'saved' || (await confirmDelivery()))) await recordBackup(services, manifest);
   }
 

@@ -32,11 +32,18 @@ import { openBackupSource } from './backupSource';
 import { createPhaseReporter, type PhaseReporter } from './createPhaseReporter';
 import { assertAvailableSpace } from './fileAccess';
 
-// Emptied only by the next backup or start-up, because on Android a recipient reads the file after the sheet closes.
 const BACKUP_DIRECTORY = `${TEMPORARY_DIRECTORY}/backup`;
 const ESTIMATED_THUMBNAIL_BYTES = 32 * 1024;
 
-export type CreatedBackup = BackupSummary & { file: SharedFile; byteCount: number };
+export type CreatedBackup = BackupSummary & { file: SharedFile; byteCount: number; outputDirectory: string };
+
+/** A failure is ignored, since the next backup or start-up deletes the file too. */
+export function discardBackup(
+  { fileStore }: Services,
+  { outputDirectory }: Pick<CreatedBackup, 'outputDirectory'>,
+): Promise<void> {
+  return fileStore.deleteDirectory(outputDirectory).catch(() => undefined);
+}
 
 async function estimateBackupBytes(handle: DatabaseHandle): Promise<number> {
   return (await selectReferencedFiles(handle)).reduce(
@@ -150,9 +157,14 @@ export async function createBackup(
       reportFraction: createPhaseReporter(control, 'Checking the backup…', 0.7, 1),
     }).finally(source.closeFile);
     throwIfCanceled(control);
-    return { ...summary, file: { path, mime: 'application/octet-stream' }, byteCount: source.byteCount };
+    return {
+      ...summary,
+      file: { path, mime: 'application/octet-stream' },
+      byteCount: source.byteCount,
+      outputDirectory,
+    };
   } catch (error) {
-    await fileStore.deleteDirectory(outputDirectory).catch(() => undefined);
+    await discardBackup(services, { outputDirectory });
     if (!(error instanceof BackupFileError)) throw error;
     throw new UserError(`The new backup failed verification: ${error.message}`, {
       userMessage:
