@@ -25,6 +25,13 @@ function saveTestExpense(services, fields) {
   return saveExpense(services, { id, fields: { ...defaults, ...terms, ...fields } }).then(() => id);
 }
 
+function saveTestSupportOrder(services) {
+  const id = randomUUID();
+  const terms = { payer: 'coparent', amountMinor: 30_000, currency: 'USD', frequency: 'monthly', note: '' };
+  const dates = { firstDueDate: '2026-10-01', secondDayOfMonth: null, endDate: null, amountChanges: [] };
+  return saveSupportOrder(services, { id, fields: { ...terms, ...dates } }).then(() => id);
+}
+
 function saveTestPayment(services, fields) {
   const id = randomUUID();
   const defaults = { expenseId: null, supportOrderId: null, date: '2026-12-10', method: 'Cash', note: '' };
@@ -201,6 +208,29 @@ test('with initials, no child’s name remains in the text, the file names or th
   expect(summary.pages[0].text).toContain('attachments are not altered');
 });
 
+test('a support order with no payment in the range still gives a report of the arrears', async ({ harness }) => {
+  await saveTestSupportOrder(harness.services);
+
+  const [{ text }] = await harness.generateParts({
+    reportType: 'finances',
+    dateRange: { startDate: '2026-12-01', endDate: '2026-12-31' },
+  });
+
+  expect(text).toContain('Child support arrears of Jordan $900.00');
+});
+
+test('with all dates, an upcoming court date is listed but the figures end today', async ({ harness }) => {
+  const hearing = { type: 'hearing', title: 'Review hearing', startsAt: '2027-03-01T09:00:00-06:00', location: '' };
+  const fields = { ...hearing, notes: '', reminderOffsetsMin: [], notificationIds: [] };
+  await saveRecord(harness.services, 'courtEvent', { id: randomUUID(), fields });
+  await saveTestExpense(harness.services, {});
+
+  const [{ text }] = await harness.generateParts();
+
+  expect(text).toContain('owed by Jordan to Sam on Jan 15, 2027');
+  expect(text).toContain('Review hearing');
+});
+
 test('the financial report has a statement and a support ledger, and a payment that is left out still counts', async ({
   harness,
 }) => {
@@ -210,18 +240,7 @@ test('the financial report has a statement and a support ledger, and a payment t
   const paymentId = await saveTestPayment(services, { expenseId, amountMinor: 1500, note: 'Private note' });
   const privateId = await saveTestExpense(services, { description: 'Private expense' });
   await saveTestPayment(services, { expenseId: privateId, amountMinor: 700, note: 'Private payment' });
-  const supportOrderId = randomUUID();
-  const terms = {
-    payer: 'coparent',
-    amountMinor: 30_000,
-    currency: 'USD',
-    frequency: 'monthly',
-    firstDueDate: '2026-10-01',
-  };
-  await saveSupportOrder(services, {
-    id: supportOrderId,
-    fields: { ...terms, secondDayOfMonth: null, endDate: null, amountChanges: [], note: '' },
-  });
+  const supportOrderId = await saveTestSupportOrder(services);
   await saveTestPayment(services, { supportOrderId, amountMinor: 50_000 });
 
   const [{ text }] = await generateParts({

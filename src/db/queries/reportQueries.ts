@@ -1,6 +1,7 @@
-import { and, eq, getTableColumns, inArray, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, isNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import type { DateRange } from '../../domain/dates';
 import type { Page, PageRequest } from '../../domain/paging';
 import { getRecordDefinition } from '../../domain/records';
 import type { ReportEntityType, ReportEntry } from '../../domain/reports/reportEntry';
@@ -8,7 +9,7 @@ import { REPORT_DEFINITIONS, type ReportFilter, type ReportType } from '../../do
 import type { DatabaseHandle } from '../Repository';
 import { RECORD_TABLES } from '../schema';
 import { communications, incidents } from '../schema/entryTables';
-import { expenses, payments } from '../schema/moneyTables';
+import { expenses, payments, supportOrders } from '../schema/moneyTables';
 import { dayRecords } from '../schema/scheduleTables';
 import { selectExpenseCategories } from './moneyQueries';
 import { matchAnyValue, matchArrayElement, matchDateRange, selectRecords } from './recordQueries';
@@ -19,6 +20,13 @@ export type ReportCursor = { date: string; id: string };
 function getDateColumn(entityType: ReportEntityType): SQLiteColumn {
   const table: SQLiteTable = RECORD_TABLES[entityType];
   return getTableColumns(table)[getRecordDefinition(entityType).dateField] as SQLiteColumn;
+}
+
+// A support order is an entry throughout its term, so dates in which nothing was paid can still be reported.
+function buildDateCondition(entityType: ReportEntityType, dateRange: DateRange | null): SQL | undefined {
+  if (entityType !== 'supportOrder' || !dateRange) return matchDateRange(getDateColumn(entityType), dateRange);
+  const { firstDueDate, endDate } = supportOrders;
+  return and(lte(firstDueDate, dateRange.endDate), or(isNull(endDate), gte(endDate, dateRange.startDate)));
 }
 
 function buildCategoryCondition(entityType: ReportEntityType, category: string): SQL {
@@ -46,7 +54,7 @@ function buildEntryCondition(
   const table = RECORD_TABLES[entityType];
   return and(
     isNull(table.deletedAt),
-    matchDateRange(getDateColumn(entityType), dateRange),
+    buildDateCondition(entityType, dateRange),
     not(matchAnyValue(table.id, excludedIds)),
     category === null ? undefined : buildCategoryCondition(entityType, category),
     entityType === 'incident' && childId ? matchArrayElement(incidents.childIds, childId) : undefined,

@@ -3,8 +3,8 @@ import type { Names } from '../recordDefinition';
 import { foldText } from '../text';
 
 // Thai, Lao, Myanmar, Khmer, kana, Han and Hangul put no space after a name, so each character is a token.
-const UNSPACED_RANGES = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u9fff\\uac00-\\ud7af';
-const TOKEN_PATTERN = new RegExp(`[${UNSPACED_RANGES}]|(?:(?![${UNSPACED_RANGES}])\\p{L}\\p{M}*)+|\\d+`, 'gu');
+const TOKEN_PATTERN =
+  /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u9fff\uac00-\ud7af]|(?:(?![\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u9fff\uac00-\ud7af])\p{L}\p{M}*)+|\d+/gu;
 const NAME_SEPARATOR_PATTERN = /^[ \u00a0_'’-]?$|^\. ?$/;
 
 /** `text.slice(start, end)` is a child's name, or one word of it. */

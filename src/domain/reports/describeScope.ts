@@ -1,3 +1,4 @@
+import { getInstantDate } from '../dates';
 import type { Dataset } from '../figures/dataset';
 import type { Names } from '../recordDefinition';
 import { formatCount } from '../text';
@@ -52,13 +53,15 @@ export function describeScope(scope: Scope): Fact[] {
       'A payment that was left out still reduces the amount owed.',
     isReduced(countDeviations) && 'Overnights count every confirmed day.',
   );
+  const courtEvents = filteredDataset.records.courtEvent;
   const contents = joinSentences(
     `${formatCount(entryCount, 'entry', 'entries')}.`,
     options.includesPriorVersions
       ? 'Earlier versions are included; deleted entries are not.'
       : 'Earlier versions and deleted entries are not included.',
-    filteredDataset.records.courtEvent.length > 0 &&
-      `Court date notes are ${options.includesCourtNotes ? 'included' : 'left out'}.`,
+    courtEvents.some(({ startsAt }) => getInstantDate(startsAt) > filteredDataset.dateRange.endDate) &&
+      'Upcoming court dates come last.',
+    courtEvents.length > 0 && `Court date notes are ${options.includesCourtNotes ? 'included' : 'left out'}.`,
     options.usesInitials && 'Initials in [brackets] replace children’s names; attachments are not altered.',
   );
   return [

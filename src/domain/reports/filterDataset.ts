@@ -1,5 +1,6 @@
+import type { DateRange, LocalDate } from '../dates';
 import { DATASET_TYPES, type Dataset } from '../figures/dataset';
-import { REPORT_ENTITY_TYPES, sortReportEntries, type ReportEntry } from './reportEntry';
+import { getEntryTime, REPORT_ENTITY_TYPES, sortReportEntries, type ReportEntry } from './reportEntry';
 import type { ReportOptions } from './reportOptions';
 
 /**
@@ -31,4 +32,11 @@ export function listDatasetEntries({ records, ledger }: Dataset, entryIds: Set<s
     recordsByType[entityType].map((record) => ({ entityType, record }) as ReportEntry),
   );
   return sortReportEntries(entries.filter(({ record }) => entryIds.has(record.id)));
+}
+
+/** Ends the range of "All dates" at `today` or at a later entry. An upcoming court date must not date the figures. */
+export function trimRecordedRange({ startDate }: DateRange, sortedEntries: ReportEntry[], today: LocalDate): DateRange {
+  const lastEntry = sortedEntries.findLast(({ entityType }) => entityType !== 'courtEvent');
+  const lastDate = lastEntry ? getEntryTime(lastEntry).date : today;
+  return { startDate, endDate: lastDate > today ? lastDate : today };
 }

@@ -8,6 +8,13 @@ import { describeRecord, getRecordDefinition, type DescribedField } from '../rec
 import type { RedactText } from './nameRedaction';
 import { getEntryTime, type ReportEntityType, type ReportEntry } from './reportEntry';
 
+// The fields that an entry's heading states in other words.
+const HEADING_LABELS: Partial<Record<ReportEntityType, string[]>> = {
+  exchange: ['Type', 'Outcome', 'Minutes late', 'Parent late or absent'],
+  dayRecord: ['Status'],
+  payment: ['For'],
+};
+
 /** `fileName` is the name to print, which can differ from `attachment.fileName`. */
 export type Exhibit = { number: number; entryNumber: number; fileName: string; attachment: Attachment };
 
@@ -116,12 +123,11 @@ export function describeEntry(source: EntrySource, context: PrintContext): Print
 
   // The heading shows the title and the date, so the first field that repeats each is dropped. An exchange keeps its
   // scheduled time, which is read beside the actual time.
-  const fields = describeFields(entry, context);
+  const fields = describeFields(entry, context).filter(({ label }) => !HEADING_LABELS[entityType]?.includes(label));
   const dateValues = instant
     ? [formatter.formatInstant(instant)]
     : [printedDate, formatter.formatDate(date), recordingTime];
-  const headingValues =
-    entityType === 'exchange' ? [getRecordDefinition(entityType).getTitle(record)] : [title, ...dateValues];
+  const headingValues = entityType === 'exchange' ? [] : [title, ...dateValues];
   const repeatedFields = headingValues.map((value) => fields.find((field) => field.value === value));
 
   const edits = listEdits(source, context);

@@ -12,7 +12,7 @@ import type { Names } from '../recordDefinition';
 import type { Settings } from '../settings';
 import { abbreviateChildNames } from './childInitials';
 import { describeScope, type Fact } from './describeScope';
-import { filterDataset, listDatasetEntries } from './filterDataset';
+import { filterDataset, listDatasetEntries, trimRecordedRange } from './filterDataset';
 import { buildMoneyTables, type PrintedTable } from './moneyTables';
 import { createNameRedactor, type NameOccurrence, type RedactText } from './nameRedaction';
 import type { PageLayout } from './pageLayout';
@@ -55,7 +55,8 @@ export type ReportDocument = {
   authorName: string;
   caseName: string;
   caseNumber: string;
-  facts: Fact[];
+  familyFacts: Fact[];
+  scopeFacts: Fact[];
   figureGroups: FigureGroup[];
   hasMixedEntryTypes: boolean;
   entries: PrintedEntry[];
@@ -111,7 +112,6 @@ export function buildReportDocument(source: ReportSource, options: ReportOptions
   const { dataset: fullDataset, entryIds, matchingCount, settings, generatedAt, formatter, layout } = source;
   const { reportType, category, usesInitials } = options;
   const { title, entityTypes, figureTopics } = REPORT_DEFINITIONS[reportType];
-  const { dateRange } = fullDataset;
   const today = getInstantDate(generatedAt);
 
   const fullNames = collectNames(source.people);
@@ -119,8 +119,9 @@ export function buildReportDocument(source: ReportSource, options: ReportOptions
   const redactor = createNameRedactor(fullNames, options.keptNameKeys);
   const redactText: RedactText = usesInitials ? redactor.redactText : (text) => text;
 
-  const filteredDataset = filterDataset(fullDataset, entryIds, options);
   const sortedEntries = listDatasetEntries(fullDataset, entryIds);
+  const dateRange = options.dateRange ?? trimRecordedRange(fullDataset.dateRange, sortedEntries, today);
+  const filteredDataset = { ...filterDataset(fullDataset, entryIds, options), dateRange };
   const entryNumbersById = new Map(sortedEntries.map(({ record }, index) => [record.id, index + 1]));
   const context = { ...options, display: { formatter, names }, redactText, entryNumbersById };
   const categoryName = category && redactText(formatCategory(reportType, category), FIRST_PAGE_ID);
@@ -136,7 +137,8 @@ export function buildReportDocument(source: ReportSource, options: ReportOptions
   const firstPage = {
     caseName: redactText(settings.caseName, FIRST_PAGE_ID),
     caseNumber: redactText(settings.caseNumber, FIRST_PAGE_ID),
-    facts: [...describeFamily(source.people, names), ...describeScope(scope)],
+    familyFacts: describeFamily(source.people, names),
+    scopeFacts: describeScope(scope),
     figureGroups: figureTopics
       .map((topic) => calculateFigureGroup(topic, filteredDataset, { formatter, names, today }, redactText))
       .filter(({ figures }) => figures.length > 0),

@@ -1,3 +1,4 @@
+import type { FigureTopic } from '../../domain/figures/calculateFigures';
 import type { BarChartData } from '../../domain/figures/chartData';
 import type { Breakdown, Figure } from '../../domain/figures/figure';
 import type { FigureGroup } from '../../domain/reports/reportDocument';
@@ -14,6 +15,13 @@ const MAX_BREAKDOWN_COUNT = 4;
 const CHART_SIZES = { regular: { width: 700, height: 190 }, compact: { width: 700, height: 125 } };
 const BREAKDOWN_ROW_COUNTS = { regular: 8, compact: 5 };
 
+// Exchange and schedule figures come in pairs, one for each parent, which are stacked for comparison.
+const TILE_CLASS_NAMES: Partial<Record<FigureTopic, string>> = {
+  exchanges: 'paired first-single',
+  schedule: 'paired',
+  incidents: 'quartered',
+};
+
 type Density = keyof typeof CHART_SIZES;
 
 function buildChart(chart: BarChartData, density: Density): string {
@@ -28,24 +36,29 @@ function buildTile({ label, value, detail }: Figure): string {
   return `<div class="tile"><h3>${escapeMarkup(label)}</h3><b>${escapeMarkup(value)}</b><p class="note">${escapeMarkup(detail)}</p></div>`;
 }
 
+function buildBreakdownRow({ label, value, detail, fraction }: Figure): string[] {
+  // A detail without a number only repeats the noun of the tiles above.
+  const note = /\d/.test(detail) ? ` <span class="note">${escapeMarkup(detail)}</span>` : '';
+  const bar =
+    fraction === null ? '' : ` <span class="track"><span style="width: ${(fraction * 100).toFixed(1)}%"></span></span>`;
+  const [labelHtml, valueHtml] = [buildInlineText(label), `<b>${escapeMarkup(value)}</b>`];
+  return bar ? [labelHtml, valueHtml + note + bar] : [labelHtml + note, valueHtml];
+}
+
 function buildBreakdown({ title, figures }: Breakdown, density: Density): string {
-  const rows = figures.slice(0, BREAKDOWN_ROW_COUNTS[density]).map(({ label, value, detail }) => {
-    // A detail without a number only repeats the noun of the tiles above.
-    const note = /\d/.test(detail) ? ` <span class="note">${escapeMarkup(detail)}</span>` : '';
-    return [buildInlineText(label), `<b>${escapeMarkup(value)}</b>${note}`];
-  });
+  const rows = figures.slice(0, BREAKDOWN_ROW_COUNTS[density]).map(buildBreakdownRow);
   const columns = [
     { label: title, className: 'text' },
-    { label: rows.length < figures.length ? `Top ${rows.length} of ${figures.length}` : '', className: 'share' },
+    { label: rows.length < figures.length ? `Top ${rows.length} of ${figures.length}` : '', className: 'number' },
   ];
   return `<div>${buildTable(columns, rows)}</div>`;
 }
 
-function buildTopicFigures({ figures, charts, breakdowns }: FigureGroup): string {
+function buildTopicFigures({ topic, figures, charts, breakdowns }: FigureGroup): string {
   const density = charts.length > 1 || breakdowns.length > 2 ? 'compact' : 'regular';
   const tables = breakdowns.slice(0, MAX_BREAKDOWN_COUNT).map((breakdown) => buildBreakdown(breakdown, density));
   return [
-    `<div class="tiles${figures.length === 4 ? ' four' : ''}">${figures.map(buildTile).join('')}</div>`,
+    `<div class="tiles ${TILE_CLASS_NAMES[topic] ?? ''}">${figures.map(buildTile).join('')}</div>`,
     ...charts.slice(0, MAX_CHART_COUNT).map((chart) => buildChart(chart, density)),
     `<div class="breakdowns">${tables.join('')}</div>`,
   ].join('');

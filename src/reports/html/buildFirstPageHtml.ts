@@ -19,18 +19,22 @@ function describeContents(sections: Section[], firstPageNumber: number): string 
 
 /** `sections` follow the first page in order, starting at `firstPageNumber`. */
 export function buildFirstPageHtml(report: ReportDocument, sections: Section[], firstPageNumber: number): string {
-  const { title, period, caseName, caseNumber, authorName, checkCode } = report;
-  const facts = [...report.facts, { label: 'Contents', value: describeContents(sections, firstPageNumber) }];
+  const { title, period, caseName, caseNumber, authorName } = report;
+  const facts = [...report.scopeFacts, { label: 'Contents', value: describeContents(sections, firstPageNumber) }];
   const factRows = facts.map(({ label, value }) => `<tr><th>${label}</th><td>${escapeMarkup(value)}</td></tr>`);
+  const family = report.familyFacts.map(
+    ({ label, value }) => `<div><p class="overline">${label}</p>${buildInlineText(value)}</div>`,
+  );
   const body = `
 <div class="masthead">
   <div><h1>${escapeMarkup(title)}</h1><p>${escapeMarkup(period)}</p></div>
   <div class="case"><b>${buildInlineText(caseName)}</b><p>${caseNumber && `Case number ${buildInlineText(caseNumber)}`}</p></div>
 </div>
+<div class="family">${family.join('')}</div>
 <table class="facts">${factRows.join('')}</table>
 ${buildFiguresHtml(report.figureGroups)}
 <p class="about">This is ${buildInlineText(authorName)}’s own record, and the figures count only what was logged.
-Recording times come from the phone’s clock. With check code <b>${checkCode}</b>, Evenkeel can detect whether the
-history behind this report is later changed. The code can’t prove when something was written.</p>`;
+Recording times come from the phone’s clock. The check code below lets Evenkeel detect later changes to the history
+behind this report. It can’t prove when something was written.</p>`;
   return buildHtmlDocument(body, report.layout);
 }

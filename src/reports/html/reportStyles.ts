@@ -6,7 +6,7 @@ const ZEBRA_COLOR = '#F7F7FB';
 /** System fonts, so that the renderer falls back to the device's own font for any other script. */
 export const REPORT_FONT_FAMILY = "'Helvetica Neue', Roboto, Arial, sans-serif";
 
-// No element has a fixed height, because iOS prints CSS lengths at a slightly different scale than Android.
+// Nothing is sized to fill a page, because iOS prints CSS lengths at a slightly different scale than Android.
 // Entries are blocks with floats, since WebKit cuts through lines of text when a table row or flex item spans pages.
 export const REPORT_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -56,25 +56,32 @@ div.thumbnail { line-height: 53pt; text-align: center; font-weight: bold; color:
 
 .masthead { display: flex; justify-content: space-between; gap: 18pt; padding-bottom: 8pt; border-bottom: 1.5pt solid ${onSurface}; }
 .case { max-width: 48%; text-align: right; }
-.facts { margin: 6pt 0 12pt; font-size: 9.5pt; }
-.facts th, .facts td { padding: 1.5pt 0; }
-.facts th { width: 78pt; font-weight: normal; color: ${onSurfaceVariant}; }
+.family { display: flex; gap: 6pt; padding: 6pt 0; border-bottom: 0.5pt solid ${outline}; font-size: 11pt; font-weight: bold; }
+.family > div { flex: 1; }
+.facts { margin: 5pt 0 10pt; }
+.facts th, .facts td { padding: 1pt 0; }
+.facts th { width: 50pt; font-weight: normal; color: ${onSurfaceVariant}; }
 .tiles, .breakdowns { display: flex; flex-wrap: wrap; gap: 6pt; }
 .tile { flex: 1 1 30%; padding: 6pt 9pt; border: 0.5pt solid ${outline}; border-top: 2pt solid ${tones.brand.foreground}; border-radius: 3pt; }
-.tiles.four .tile { flex-basis: 22%; }
+.quartered .tile { flex-basis: 22%; }
+.paired { display: grid; grid: auto auto / auto-flow 1fr; }
+.first-single .tile:first-child { grid-row: span 2; }
 .tile h3 { font-size: 8.5pt; }
 .tile b { font-size: 15pt; }
-.headlines td { padding-top: 2pt; padding-bottom: 2pt; }
-.headlines tr:has(.topic) td { border-top: 1pt solid ${onSurfaceVariant}; }
-.figure-label { width: 30%; }
-.share { text-align: right; }
+.headlines td { padding-top: 1.75pt; padding-bottom: 1.25pt; }
+.headlines tr:has(.topic) td { border-top: 1.5pt solid ${outline}; }
+.figure-label { width: 28%; }
+.track { display: inline-block; width: 44pt; height: 5pt; margin-left: 4pt; background: ${divider}; }
+.track span { display: block; height: 100%; background: ${tones.brand.foreground}; }
+.breakdowns > :only-child .track { width: 200pt; }
+.breakdowns .text .note { display: block; font-size: 7.5pt; }
 .breakdowns { gap: 8pt 14pt; align-items: flex-start; margin-top: 8pt; }
 .breakdowns > div { flex: 1 1 45%; }
+.breakdowns .text { min-width: 110pt; }
 .breakdowns td { padding-top: 1.75pt; padding-bottom: 1.75pt; font-size: 8.5pt; }
 .chart { margin-top: 12pt; break-inside: avoid; }
 .chart > svg { display: block; width: 100%; height: auto; margin-top: 4pt; }
 .legend { display: inline-block; margin-left: 10pt; font-size: 8.5pt; font-weight: normal; }
 .legend svg { width: 9pt; height: 9pt; vertical-align: -1.5pt; }
 .about { margin-top: 10pt; padding-top: 6pt; border-top: 0.5pt solid ${outline}; font-size: 8pt; color: ${onSurfaceVariant}; break-inside: avoid; }
-.about b { white-space: nowrap; }
 `;

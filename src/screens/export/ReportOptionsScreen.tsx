@@ -35,7 +35,7 @@ export function ReportOptionsScreen({ navigation }: ScreenProps<'ReportOptions'>
       <FormCard>
         <ToggleRow
           label="Initials for children’s names"
-          hint="Many courts ask for this. You review each change."
+          hint="Some courts ask for this. You review each change."
           value={options.usesInitials}
           onChange={(usesInitials) => updateOptions({ usesInitials })}
         />

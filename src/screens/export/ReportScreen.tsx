@@ -21,7 +21,7 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>): ReactElemen
     <Button variant="secondary" label="Cancel" onPress={() => navigation.goBack()} />
   );
   return (
-    <Screen title="Making your PDF" footer={footer}>
+    <Screen title={errorMessage ? 'PDF report' : 'Making your PDF'} footer={footer}>
       <DetailHeader
         {...REPORT_APPEARANCE[reportType]}
         title={title}
