@@ -49,7 +49,7 @@ test('the first page names the family, the case, the figures and the check code'
 
   for (const expectedText of [
     'Rivera & Lee Case number 27-FL-0042',
-    'Recorded by Sam Other parent Jordan Children Mia, Leo',
+    'RECORDED BY Sam OTHER PARENT Jordan CHILDREN Mia, Leo',
     'Jordan late 3 of 4 logged exchanges, median 22 minutes',
     'Exchanges by week',
   ])
@@ -187,6 +187,8 @@ test('with initials, no child’s name remains in the text, the file names or th
   const { services, generateParts } = harness;
   const childIds = Object.keys((await getProfile(services)).names.children);
   await updateSettings(services, { caseName: 'In re Mia' });
+  const coparent = (await getProfile(services)).people.find(({ role }) => role === 'coparent');
+  await saveRecord(services, 'person', { id: coparent.id, fields: { ...coparent, name: 'Mia’s dad' } });
   const file = await importTestFile(services, 'leo_arm.jpg', await createTestImage(), 'image/jpeg');
   const { id } = await saveTestEntry(services, 'incident', { childIds, description: 'Leo fell' }, [file]);
   await saveTestEntry(services, 'incident', { id, childIds, scenario: 'Mia’s bag', description: 'MIA flew to Miami' });
@@ -203,7 +205,7 @@ test('with initials, no child’s name remains in the text, the file names or th
 
   for (const { text, bookmarks } of [summary, communications, finances])
     expect(`${text} ${bookmarks}`).not.toMatch(/\bmia\b|\bleo/i);
-  for (const expectedText of ['In re [M.]', 'Children M., L.', '[M.] flew to Miami', '[L.] fell', '[L.]_arm.jpg'])
+  for (const expectedText of ['In re [M.]', 'Children: M., L.', '[M.] flew to Miami', '[L.] fell', '[L.]_arm.jpg'])
     expect(summary.text).toContain(expectedText);
   expect(summary.pages[0].text).toContain('attachments are not altered');
 });

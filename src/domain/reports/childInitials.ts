@@ -31,19 +31,19 @@ export function abbreviateChildNames(children: Names['children']): Names['childr
 }
 
 /**
- * Returns each full name and each word of a name, with and without separators, longest first. A word that relatives
- * share keeps its own initial.
+ * Returns each full name and each word of a name, with and without separators, longest first. A word that siblings
+ * share keeps its own initial. A later word that a parent shares is the family name, which is printed anyway.
  */
 function listNamePatterns(names: Names): { tokens: string[]; initials: string }[] {
   const initialsById = abbreviateChildNames(names.children);
-  const familyNames = [...PARENTS.map((parent) => names[parent]), ...Object.values(names.children)];
-  const isSharedWord = (word: string): boolean =>
-    familyNames.filter((name) => splitWords(foldText(name)).includes(foldText(word))).length > 1;
+  const hasWord = (name: string, word: string): boolean => splitWords(foldText(name)).includes(foldText(word));
   const children = Object.entries(names.children).map(([id, text]) => ({ text, initials: initialsById[id] ?? '' }));
+  const isSiblingWord = (word: string): boolean => children.filter(({ text }) => hasWord(text, word)).length > 1;
+  const isParentWord = (word: string): boolean => PARENTS.some((parent) => hasWord(names[parent], word));
   const words = children.flatMap(({ text, initials }) =>
     splitWords(text)
-      .filter((word) => /\p{L}.*\p{L}/u.test(word))
-      .map((word) => ({ text: word, initials: isSharedWord(word) ? formatInitials(word) : initials })),
+      .filter((word, index) => /\p{L}.*\p{L}/u.test(word) && (index === 0 || !isParentWord(word)))
+      .map((word) => ({ text: word, initials: isSiblingWord(word) ? formatInitials(word) : initials })),
   );
   return [...children, ...words]
     .map(({ text, initials }) => ({ tokens: (text.match(TOKEN_PATTERN) ?? []).map(foldText), initials }))

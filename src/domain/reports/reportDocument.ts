@@ -97,6 +97,15 @@ function calculateFigureGroup(
   return { ...group, topic, breakdowns };
 }
 
+/** A parent's label can contain a child's name, as in "Mia's dad". */
+function redactNames({ me, coparent, children }: Names, redactText: RedactText): Names {
+  return {
+    me: redactText(me, FIRST_PAGE_ID),
+    coparent: redactText(coparent, FIRST_PAGE_ID),
+    children: abbreviateChildNames(children),
+  };
+}
+
 function describeFamily(people: Person[], names: Names): Fact[] {
   const children = people
     .filter(({ role, deletedAt }) => role === 'child' && deletedAt === null)
@@ -115,9 +124,9 @@ export function buildReportDocument(source: ReportSource, options: ReportOptions
   const today = getInstantDate(generatedAt);
 
   const fullNames = collectNames(source.people);
-  const names = usesInitials ? { ...fullNames, children: abbreviateChildNames(fullNames.children) } : fullNames;
   const redactor = createNameRedactor(fullNames, options.keptNameKeys);
   const redactText: RedactText = usesInitials ? redactor.redactText : (text) => text;
+  const names = usesInitials ? redactNames(fullNames, redactText) : fullNames;
 
   const sortedEntries = listDatasetEntries(fullDataset, entryIds);
   const dateRange = options.dateRange ?? trimRecordedRange(fullDataset.dateRange, sortedEntries, today);

@@ -24,7 +24,7 @@ export const REPORT_DEFINITIONS: Record<ReportType, ReportDefinition> = {
   summary: {
     label: 'Full summary',
     title: 'Full summary',
-    description: 'Every entry, deviation, expense, payment and court date in one timeline.',
+    description: 'Everything in one timeline, including your notes and court dates.',
     entityTypes: REPORT_ENTITY_TYPES,
     figureTopics: ['exchanges', 'schedule', 'incidents', 'communications', 'money'],
   },

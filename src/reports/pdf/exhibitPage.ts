@@ -62,6 +62,6 @@ export function addExhibitPage(
   drawTextLine(page, `SHA-256 of the original file: ${exhibit.attachment.sha256}`, { ...left, y: top - 37 });
 
   const box = { ...contentSize, x: (width - contentSize.width) / 2, y: top - CAPTION_HEIGHT - contentSize.height };
-  page.drawRectangle({ ...box, borderWidth: 2, borderColor: PDF_COLORS.outline });
+  page.drawRectangle({ ...box, borderWidth: 1.5, borderColor: PDF_COLORS.secondaryText });
   return { page, box };
 }

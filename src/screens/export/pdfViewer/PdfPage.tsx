@@ -47,6 +47,8 @@ export function PdfPage({ pdf, pageIndex, label, pixelWidth, style, onError }: P
 
 const PAGE_STYLE: CSSProperties = {
   position: 'absolute',
+  // A pinch that started on a canvas would end when zooming replaces that canvas.
+  pointerEvents: 'none',
   background: 'white',
   boxShadow: '0 1px 4px rgb(0 0 0 / 25%)',
 };
