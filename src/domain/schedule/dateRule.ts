@@ -39,9 +39,18 @@ export function getMaxMonthDay(month: number): number {
   return countMonthDays(REFERENCE_YEAR, month);
 }
 
+// Every holiday and monthly period resolves through a month span, and date-fns is slow without a JIT.
+const spansByMonth = new Map<number, DaySpan>();
+
 export function getMonthSpan(year: number, month: number): DaySpan {
-  const firstDay = convertDateToDayIndex(createLocalDate(year, month, 1));
-  return { firstDay, lastDay: firstDay + countMonthDays(year, month) - 1 };
+  const key = year * 12 + month;
+  let span = spansByMonth.get(key);
+  if (!span) {
+    const firstDay = convertDateToDayIndex(createLocalDate(year, month, 1));
+    span = { firstDay, lastDay: firstDay + countMonthDays(year, month) - 1 };
+    spansByMonth.set(key, span);
+  }
+  return span;
 }
 
 /** Returns null for a fifth weekday that the month lacks. */

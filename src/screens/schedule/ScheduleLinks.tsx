@@ -3,18 +3,15 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '../../components';
-import { useProfile } from '../../context/ProfileContext';
 import type { ScheduleRules } from '../../domain/schedule';
 import { formatCount } from '../../domain/text';
-import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { countUnconfirmedDays, SCHEDULE_TOPICS } from '../../services/schedule';
 import { RULE_APPEARANCE } from './scheduleAppearance';
 
+export type ScheduleOverview = { rules: ScheduleRules; unconfirmedCount: number };
+
 /** The rows below the calendar. */
-export function ScheduleLinks({ rules }: { rules: ScheduleRules }): ReactElement {
+export function ScheduleLinks({ rules, unconfirmedCount }: ScheduleOverview): ReactElement {
   const navigation = useNavigation();
-  const { today } = useProfile();
-  const unconfirmedCount = useServiceQuery(countUnconfirmedDays, { key: today, topics: SCHEDULE_TOPICS }).data ?? 0;
   const { holidayRules, overrides, patterns } = rules;
   return (
     <>

@@ -6,21 +6,22 @@ import { Notice, QueryContent, Screen } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import { useServices } from '../../context/ServicesContext';
 import { getInstantDate, getMonthRange, type DateRange, type LocalDate } from '../../domain/dates';
-import { findPatternInEffect, rankPatterns, resolveScheduleDays, type ScheduleRules } from '../../domain/schedule';
+import { findPatternInEffect, rankPatterns, resolveScheduleDays } from '../../domain/schedule';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { listCourtEventsInRange } from '../../services/court/courtEvents';
-import { getSchedule, getScheduleRules, SCHEDULE_TOPICS } from '../../services/schedule';
+import { countUnconfirmedDays, getSchedule, getScheduleRules, SCHEDULE_TOPICS } from '../../services/schedule';
 import type { Services } from '../../services/Services';
 import { MonthCalendar, type CalendarMonth } from './calendar/MonthCalendar';
 import { DaySheet } from './day/DaySheet';
 import { MonthNightsCard } from './parentingTime/MonthNightsCard';
-import { ScheduleLinks } from './ScheduleLinks';
+import { ScheduleLinks, type ScheduleOverview } from './ScheduleLinks';
 
-async function loadMonth(services: Services, range: DateRange): Promise<CalendarMonth & { rules: ScheduleRules }> {
+async function loadMonth(services: Services, range: DateRange): Promise<CalendarMonth & ScheduleOverview> {
   const schedule = await getSchedule(services, range);
   const courtEvents = await listCourtEventsInRange(services, range);
   return {
     rules: schedule,
+    unconfirmedCount: await countUnconfirmedDays(services),
     startDate: range.startDate,
     days: resolveScheduleDays(schedule, range.startDate, range.endDate),
     courtDates: courtEvents.map((event) => getInstantDate(event.startsAt)),
@@ -36,7 +37,7 @@ export function ScheduleScreen(): ReactElement {
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const range = getMonthRange(monthDate ?? today);
   const query = useServiceQuery(() => loadMonth(services, range), {
-    key: range,
+    key: [range, today],
     topics: [...SCHEDULE_TOPICS, 'courtEvent'],
     keepPreviousData: true,
   });
@@ -67,7 +68,7 @@ export function ScheduleScreen(): ReactElement {
               onSelectDate={setSelectedDate}
             />
             <MonthNightsCard month={month} />
-            <ScheduleLinks rules={month.rules} />
+            <ScheduleLinks rules={month.rules} unconfirmedCount={month.unconfirmedCount} />
           </>
         )}
       </QueryContent>

@@ -44,6 +44,7 @@ const visitRecords: Tour = async (app, inspectScreen) => {
   await app.tapControls('Remove link', 'Link an entry');
   await inspectScreen('entry-picker');
   await app.tapControls('Close', 'Back', 'Back', /^Your nights/);
+  await app.findByText('Not confirmed').scrollIntoViewIfNeeded();
   await inspectScreen('parenting-time');
   await app.tapControls('Back', /^Catch up/);
   await inspectScreen('catch-up');

@@ -43,6 +43,6 @@ export function CalendarCard({ heading, range, pageName, onChangePage, children 
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 10, paddingTop: SPACING.xs, paddingBottom: 14 },
-  header: { marginHorizontal: -6 },
+  card: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: 14 },
+  header: { marginHorizontal: -SPACING.xs },
 });

@@ -11,6 +11,8 @@ import { PARENT_TONES, RADIUS } from '../../../theme';
 import { MARK_APPEARANCE } from '../scheduleAppearance';
 import { GRID_MAX_FONT_SCALE } from './WeekGrid';
 
+const BORDER_WIDTH = 2;
+
 type DayCellProps = {
   date: LocalDate;
   parent: Parent | null;
@@ -29,7 +31,7 @@ export function DayCell({ date, parent, marks, initials, onSelectDate }: DayCell
   const style = [styles.cell, { backgroundColor: useAppTheme().tones[tone].container }, isToday && styles.today];
 
   const content = (
-    <View aria-hidden>
+    <View aria-hidden style={styles.content}>
       <AppText
         variant={isToday ? 'label' : 'supporting'}
         align="center"
@@ -74,13 +76,14 @@ const useStyles = defineStyles((theme) => ({
   cell: {
     flexGrow: 1,
     minHeight: 52,
-    paddingTop: 7,
+    paddingTop: 6,
     paddingBottom: 2,
-    borderWidth: 1.5,
+    borderWidth: BORDER_WIDTH,
     borderColor: 'transparent',
     borderRadius: RADIUS.chip,
   },
   today: { borderColor: theme.onSurface },
+  content: { marginHorizontal: -BORDER_WIDTH },
   marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: 2 },
   mark: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, Sheet } from '../../../components';
 import { useProfile } from '../../../context/ProfileContext';
 import { createLocalDate, MAX_DATE, MIN_DATE, splitLocalDate, type LocalDate } from '../../../domain/dates';
-import { MonthChips } from '../inputs/LabeledChips';
+import { MonthGrid } from '../inputs/DatePartGrids';
 import { Stepper } from '../inputs/Stepper';
 
 type MonthSheetProps = { date: LocalDate; onChange(date: LocalDate): void; onClose(): void };
@@ -28,9 +28,10 @@ export function MonthSheet({ date, onChange, onClose }: MonthSheetProps): ReactE
         maximum={splitLocalDate(MAX_DATE).year}
         onChange={setYear}
       />
-      <MonthChips
+      <MonthGrid
+        label="Month"
         value={year === displayed.year ? displayed.month : undefined}
-        onChange={(month) => selectDate(createLocalDate(year, month, 1))}
+        onSelect={(month) => selectDate(createLocalDate(year, month, 1))}
       />
       <Button variant="secondary" icon="today-outline" label="This month" onPress={() => selectDate(today)} />
     </Sheet>

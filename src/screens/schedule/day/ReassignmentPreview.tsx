@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText, Button, ButtonRow } from '../../../components';
+import { AppText, Button, ButtonRow, DetailCard } from '../../../components';
 import { useProfile } from '../../../context/ProfileContext';
 import { useServices } from '../../../context/ServicesContext';
 import { getOtherParent } from '../../../domain/people';
@@ -9,7 +9,7 @@ import { previewReassignment } from '../../../domain/schedule/reassignment';
 import { reassignDay } from '../../../services/schedule';
 import { requestConfirmation } from '../../../stores/dialogStore';
 import { getParentTile } from '../scheduleAppearance';
-import { FactRow, SheetRow } from './SheetRows';
+import { SheetRow } from './SheetRows';
 
 type ReassignmentPreviewProps = { schedule: Schedule; day: ScheduleDay; onFinish(): void };
 
@@ -38,17 +38,14 @@ export function ReassignmentPreview({ schedule, day, onFinish }: ReassignmentPre
         title={`${reassignedTo ? 'Reassign to' : 'Back to'} ${parent ? names[parent] : 'unassigned'}`}
         subtitle={reassignedTo ? 'Changes the plan for this night only' : 'The day follows your rules again'}
       />
-      <AppText role="heading" aria-level={2} variant="groupLabel" color="onSurfaceVariant">
-        Exchanges after this change
-      </AppText>
-      {exchanges.map(({ date, time, toParent }) => (
-        <FactRow
-          key={date + time}
-          icon="swap-horizontal"
-          text={`${formatter.formatDate(date, 'weekdayMonthDay')} at ${formatter.formatTime(time)}, to ${names[toParent]}`}
-        />
-      ))}
-      {exchanges.length === 0 && <FactRow icon="remove" text="None on this day or the next" />}
+      <DetailCard title="Exchanges after this change">
+        {exchanges.map(({ date, time, toParent }) => (
+          <AppText
+            key={date + time}
+          >{`${formatter.formatDate(date, 'weekdayMonthDay')} at ${formatter.formatTime(time)}, to ${names[toParent]}`}</AppText>
+        ))}
+        {exchanges.length === 0 && <AppText>None on this day or the next</AppText>}
+      </DetailCard>
       <ButtonRow>
         <Button variant="secondary" label="Cancel" onPress={onFinish} />
         <Button label={reassignedTo ? 'Reassign' : 'Remove'} onPress={applyReassignment} />

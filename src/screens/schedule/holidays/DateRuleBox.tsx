@@ -16,7 +16,7 @@ import { useProfile } from '../../../context/ProfileContext';
 import { describeDateRule, getMaxMonthDay, type DateRule } from '../../../domain/schedule/dateRule';
 import { capitalizeText } from '../../../domain/text';
 import { SPACING } from '../../../theme';
-import { LabeledChips, MonthChips, ORDINAL_CHOICES, WeekdayChips } from '../inputs/LabeledChips';
+import { MonthDayGrid, MonthGrid, OrdinalGrid, WeekdayGrid } from '../inputs/DatePartGrids';
 
 const KIND_CHOICES = listChoices({ monthDay: 'Fixed date', nthWeekday: 'By weekday', easter: 'Easter' });
 
@@ -71,33 +71,20 @@ function DateRuleParts({ value, onChange }: DateRuleInputProps): ReactElement {
   if (value.kind === 'nthWeekday') {
     return (
       <>
-        <LabeledChips
-          label="Which one"
-          choices={ORDINAL_CHOICES}
-          value={value.ordinal}
-          onChange={(ordinal) => onChange({ ...value, ordinal })}
-        />
-        <WeekdayChips label="Weekday" value={value.weekday} onChange={(weekday) => onChange({ ...value, weekday })} />
-        <MonthChips value={value.month} onChange={(month) => onChange({ ...value, month })} />
+        <OrdinalGrid label="Which one" value={value.ordinal} onSelect={(ordinal) => onChange({ ...value, ordinal })} />
+        <WeekdayGrid label="Weekday" value={value.weekday} onSelect={(weekday) => onChange({ ...value, weekday })} />
+        <MonthGrid label="Month" value={value.month} onSelect={(month) => onChange({ ...value, month })} />
       </>
     );
   }
-  const dayChoices = Array.from({ length: getMaxMonthDay(value.month) }, (_, index) => ({
-    value: index + 1,
-    label: String(index + 1),
-  }));
   return (
     <>
-      <MonthChips
+      <MonthGrid
+        label="Month"
         value={value.month}
-        onChange={(month) => onChange({ ...value, month, day: Math.min(value.day, getMaxMonthDay(month)) })}
+        onSelect={(month) => onChange({ ...value, month, day: Math.min(value.day, getMaxMonthDay(month)) })}
       />
-      <LabeledChips
-        label="Day"
-        choices={dayChoices}
-        value={value.day}
-        onChange={(day) => onChange({ ...value, day })}
-      />
+      <MonthDayGrid label="Day" month={value.month} value={value.day} onSelect={(day) => onChange({ ...value, day })} />
     </>
   );
 }

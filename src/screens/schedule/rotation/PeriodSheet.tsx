@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, ButtonRow, DateTimeBox, listChoices, Sheet } from '../../../components';
 import { useProfile } from '../../../context/ProfileContext';
 import type { Recurrence, RecurringPeriod } from '../../../domain/schedule';
-import { describeOffset, formatWeekday } from '../../../domain/schedule/dateRule';
+import { describeOffset, formatWeekday, ORDINALS } from '../../../domain/schedule/dateRule';
 import {
   changeCountedWeekday,
   changeRecurrenceKind,
@@ -15,7 +15,8 @@ import {
 } from '../../../domain/schedule/recurringPeriod';
 import { findWeekdayOnOrAfter, getWeekStart } from '../../../domain/schedule/weekdays';
 import { formatCount } from '../../../domain/text';
-import { LabeledChips, ORDINAL_CHOICES, ParentChips, WeekdayChips } from '../inputs/LabeledChips';
+import { OrdinalGrid, WeekdayGrid } from '../inputs/DatePartGrids';
+import { LabeledChips, ParentChips } from '../inputs/LabeledChips';
 import { Stepper } from '../inputs/Stepper';
 
 const KIND_CHOICES = listChoices({ weekly: 'By week', monthly: 'By month' });
@@ -24,6 +25,10 @@ type PeriodFieldsProps = { period: RecurringPeriod; onChange(period: RecurringPe
 
 function findErrorMessage(period: RecurringPeriod, fieldName: string): string | undefined {
   return recurringPeriodSchema.safeParse(period).error?.issues.find(({ path }) => path.includes(fieldName))?.message;
+}
+
+function toggleOrdinal(ordinals: number[], toggledOrdinal: number): number[] {
+  return ORDINALS.filter((ordinal) => ordinals.includes(ordinal) !== (ordinal === toggledOrdinal));
 }
 
 /** Every change goes straight to the form, so closing the sheet loses nothing. */
@@ -85,10 +90,10 @@ function RecurrenceFields({ period, onChange }: PeriodFieldsProps): ReactElement
     const { anchorDate, intervalWeeks } = recurrence;
     return (
       <>
-        <WeekdayChips
+        <WeekdayGrid
           label="Starts on"
           value={getOffsetWeekday(recurrence, 0)}
-          onChange={(weekday) =>
+          onSelect={(weekday) =>
             changeRecurrence({ ...recurrence, anchorDate: findWeekdayOnOrAfter(getWeekStart(anchorDate), weekday) })
           }
         />
@@ -116,19 +121,20 @@ function RecurrenceFields({ period, onChange }: PeriodFieldsProps): ReactElement
   const startWeekday = formatWeekday(getOffsetWeekday(recurrence, startOffsetDays), formatter);
   return (
     <>
-      <LabeledChips
-        multiple
+      <OrdinalGrid
         label="Weeks of the month"
-        choices={ORDINAL_CHOICES}
+
         value={recurrence.ordinals}
         error={findErrorMessage(period, 'ordinals')}
-        onChange={(ordinals) => changeRecurrence({ ...recurrence, ordinals })}
+        onSelect={(ordinal) =>
+          changeRecurrence({ ...recurrence, ordinals: toggleOrdinal(recurrence.ordinals, ordinal) })
+        }
       />
-      <WeekdayChips
+      <WeekdayGrid
         label="Counted by"
         hint="Your order may count a month’s weekends by their Friday or by their Saturday."
         value={recurrence.weekday}
-        onChange={(weekday) => onChange(changeCountedWeekday(period, weekday))}
+        onSelect={(weekday) => onChange(changeCountedWeekday(period, weekday))}
       />
       <Stepper
         label="Start day"
