@@ -13,6 +13,8 @@ const TIMING = { duration: 120 };
 const PRESSED_SCALE = 0.9;
 // A finger that moves further is scrolling.
 const MAX_TAP_DISTANCE = 12;
+// The default of 500 ms would ignore a slow press.
+const MAX_TAP_DURATION_MS = 10_000;
 
 type CycleDayButtonProps = { label: string; dayNumber: number; initials: string; tone: Tone; onToggle(): void };
 
@@ -32,6 +34,7 @@ export function CycleDayButton({ label, dayNumber, initials, tone, onToggle }: C
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(MAX_TAP_DISTANCE)
+    .maxDuration(MAX_TAP_DURATION_MS)
     .onBegin(() => isPressed.set(true))
     .onStart(toggleParent)
     .onFinalize(() => isPressed.set(false));
