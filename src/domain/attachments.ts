@@ -9,7 +9,7 @@ export const MAX_ATTACHMENT_COUNT = 20;
 /** Holds originals and thumbnails. Relative to the data directory. */
 export const ATTACHMENTS_DIRECTORY = 'attachments';
 
-export const ATTACHMENT_KIND_LABELS = { photo: 'Photo', screenshot: 'Screenshot', receipt: 'Receipt', other: 'File' };
+const ATTACHMENT_KIND_LABELS = { photo: 'Photo', screenshot: 'Screenshot', receipt: 'Receipt', other: 'File' };
 
 const fileFieldsSchema = z.object({
   kind: createKeySchema(ATTACHMENT_KIND_LABELS),

@@ -1,9 +1,9 @@
-export type ImageRegion = { originX: number; originY: number; width: number; height: number };
+type ImageRegion = { originX: number; originY: number; width: number; height: number };
 
 /** A re-encoded JPEG, without the source's metadata. Pass `uri` to `FileStore.releaseExternalFile` afterwards. */
-export type ResizedImage = { uri: string; base64: string; width: number; height: number };
+type ResizedImage = { uri: string; base64: string; width: number; height: number };
 
-export type DecodedImage = {
+type DecodedImage = {
   width: number;
   height: number;
   /** Crops to `region`, then scales down to at most `maxWidth`. `quality` is 0 to 1. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { INCIDENT_CATEGORIES } from '../options/incidentCategories';
-import type { RecordDefinition, Stored } from '../recordDefinition';
+import type { RecordDefinition } from '../recordDefinition';
 import { createKeySchema, instantSchema, textSchema } from '../validation';
 
 export const SEVERITY_LABELS = { 1: '1 Minor', 2: '2 Moderate', 3: '3 Serious' };
@@ -20,8 +20,6 @@ export const incidentSchema = z
     path: ['scenario'],
     error: 'Choose a scenario, or describe what happened below.',
   });
-
-export type Incident = Stored<typeof incidentSchema>;
 
 export const incidentDefinition: RecordDefinition<typeof incidentSchema> = {
   schema: incidentSchema,
