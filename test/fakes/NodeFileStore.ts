@@ -10,6 +10,12 @@ function createParentDirectory(absolutePath: string): void {
   fs.mkdirSync(dirname(absolutePath), { recursive: true });
 }
 
+/** Returns a plain Uint8Array, as on a phone, without copying the Buffer. */
+function readBytes(absolutePath: string): Uint8Array {
+  const { buffer, byteOffset, length } = fs.readFileSync(absolutePath);
+  return new Uint8Array(buffer, byteOffset, length);
+}
+
 /** A FileStore over real files. `rootDirectory` receives `data` and `cache`, like an app's container. */
 export class NodeFileStore implements FileStore {
   readonly dataDirectory: string;
@@ -30,7 +36,7 @@ export class NodeFileStore implements FileStore {
   }
 
   readUri(uri: string): Uint8Array {
-    return new Uint8Array(fs.readFileSync(fileURLToPath(uri)));
+    return readBytes(fileURLToPath(uri));
   }
 
   private resolvePath(path: string): string {
@@ -49,7 +55,7 @@ export class NodeFileStore implements FileStore {
   }
 
   async readFile(path: string): Promise<Uint8Array> {
-    return new Uint8Array(fs.readFileSync(this.resolvePath(path)));
+    return readBytes(this.resolvePath(path));
   }
 
   async writeFile(path: string, bytes: Uint8Array): Promise<void> {

@@ -4,9 +4,10 @@ import { recordBackup } from '../../../src/services/backup/backupStatus';
 import { createBackup } from '../../../src/services/backup/createBackup';
 import { deleteAllData } from '../../../src/services/deleteAll';
 import { listDrafts, saveDraft } from '../../../src/services/drafts';
-import { markExpensePaid, saveExpense } from '../../../src/services/money';
+import { markExpensePaid } from '../../../src/services/money';
 import { createFamily } from '../../../src/services/people';
 import { restoreBackupBytes, TEST_RECOVERY_KEY } from '../../fakes/backupHelpers';
+import { saveTestExpense } from '../../fakes/moneyBuilders';
 import { createTestImage, importTestFile, saveTestEntry } from '../../fakes/recordBuilders';
 
 const REMOVED_ATTACHMENT_ID = 'removed-attachment';
@@ -31,22 +32,7 @@ export async function seedRecords(services) {
     formValues: { attachments: [await importTestFile(services, 'memo.m4a', Buffer.from('memo'))] },
     updatedAt: '2027-01-15T12:00:00-06:00',
   });
-  await saveExpense(services, {
-    id: 'expense',
-    fields: {
-      amountMinor: 10_000,
-      currency: 'USD',
-      category: 'Childcare',
-      date: '2027-01-10',
-      description: '',
-      paidBy: 'me',
-      mySharePct: 50,
-      status: 'unpaid',
-      requestedAt: null,
-      paidAt: null,
-      recurringMonthly: true,
-    },
-  });
+  await saveTestExpense(services, { id: 'expense', recurringMonthly: true });
 }
 
 const OPERATIONS = {
