@@ -32,13 +32,13 @@ test('a figure, a bar and a table row open their entries, and figures follow an 
   await app.tapControls('Back', /^Show table/, /^Jan 1, 2027 – Jan 7, 2027/);
   await expect(entryRows).toHaveText([/Jan 4/, /Jan 1/]);
 
-  await app.tapControls('Back', /^Jordan late 2 of 3 logged exchanges, median 20 minutes/);
+  await app.tapControls('Back', /^Jordan late 2 of 3 Logged exchanges, median 20 minutes/);
   await expect(entryRows).toHaveText([/30 min late/, /10 min late/]);
 
   await app.tapControls(/30 min late/, 'Edit', 'No-show', /^Save/);
   await app.expectScreen('Exchange');
   await app.tapControls('Back');
-  await app.expectTexts('1 of 3 logged exchanges, median 10 minutes');
+  await app.expectTexts('1 of 3', 'Logged exchanges, median 10 minutes');
   await expect(entryRows).toHaveText([/10 min late/]);
 });
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { hasPeriodValues } from '../../domain/figures/chartData';
-import { joinDetails } from '../../domain/text';
+import { describePeriod, hasPeriodValues } from '../../domain/figures/chartData';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { AppText } from '../AppText';
 import { DividedList } from '../Card';
@@ -11,20 +10,19 @@ import { Column, Row } from '../Layout';
 import { Touchable } from '../Touchable';
 import type { BarChartProps } from './BarChart';
 
-/** The text equivalent of a chart: one row per period with the value of each series. */
+/** The text equivalent of a chart, with one row per period. */
 export function ChartTable({ chart, onPressPeriod }: BarChartProps): ReactElement {
-  const { periods, series, formatValue = String } = chart;
   return (
     <Column>
       <DividedList>
-        {periods.map((period, index) => {
+        {chart.periods.map((period, index) => {
           const isPressable = onPressPeriod && hasPeriodValues(chart, index);
           const content = (
             <Row key={period.startDate} gap="sm" accessible={!isPressable} style={styles.row}>
               <Column fill>
                 <AppText variant="label">{period.label}</AppText>
                 <AppText variant="caption" color="onSurfaceVariant">
-                  {joinDetails(...series.map(({ label, values }) => `${label}: ${formatValue(values[index] ?? 0)}`))}
+                  {describePeriod(chart, index)}
                 </AppText>
               </Column>
               {isPressable && <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />}

@@ -1,3 +1,4 @@
+import { joinDetails } from '../text';
 import type { ChartPeriod } from './chartPeriods';
 
 /** The series of one chart differ in `texture`, so that they can be told apart without color. */
@@ -36,6 +37,14 @@ export function sumValues(values: number[]): number {
 /** Returns the title and the total of each series, as the text alternative of the drawing. */
 export function describeChart({ title, series, formatValue = String }: BarChartData): string {
   return [title, ...series.map(({ label, values }) => `${label}: ${formatValue(sumValues(values))}`)].join('. ');
+}
+
+/** Lists the series whose value in the period is not 0. */
+export function describePeriod({ series, formatValue = String }: BarChartData, periodIndex: number): string {
+  const parts = series.map(({ label, values: { [periodIndex]: value } }) =>
+    value ? `${label}: ${formatValue(value)}` : null,
+  );
+  return joinDetails(...parts) || 'None';
 }
 
 export function hasPeriodValues({ series }: BarChartData, periodIndex: number): boolean {

@@ -38,6 +38,7 @@ export function calculateIncidentFigures({ records, dateRange }: Dataset, contex
   const items = listFigureItems('incident', records.incident);
   if (items.length === 0) return NO_FIGURES;
   const noun = 'logged incident';
+  const denominator = { count: items.length, noun };
   const detail = describeDayShare(items, dateRange, context.today);
   const series = SEVERITY_SERIES.map(({ severity, ...appearance }) => ({
     ...appearance,
@@ -46,7 +47,7 @@ export function calculateIncidentFigures({ records, dateRange }: Dataset, contex
   return {
     figures: [
       { label: 'Incidents logged', value: String(items.length), detail, fraction: null, items },
-      ...series.map((group) => buildCountFigure(group.label, group.items, { count: items.length, noun })),
+      ...series.map((group) => ({ ...buildCountFigure(group.label, group.items, denominator), tone: group.tone })),
     ],
     breakdowns: [
       buildCountBreakdown('Categories', items, noun, ({ category }) => [INCIDENT_CATEGORIES[category].label]),
@@ -69,11 +70,11 @@ export function calculateExchangeFigures({ records, dateRange }: Dataset, contex
     const lateItems = group.items.filter(({ record }) => !record.noShow);
     const medianMinutes = calculateMedian(lateItems.map(({ record }) => record.lateMinutes));
     const note = medianMinutes === null ? '' : `median ${formatDuration(medianMinutes)}`;
-    return buildCountFigure(`${group.name} late`, lateItems, denominator, note);
+    return { ...buildCountFigure(`${group.name} late`, lateItems, denominator, note), tone: group.tone };
   });
   const noShowFigures = parentGroups.map((group) => {
     const noShowItems = group.items.filter(({ record }) => record.noShow);
-    return buildCountFigure(`${group.name} did not come`, noShowItems, denominator);
+    return { ...buildCountFigure(`${group.name} did not come`, noShowItems, denominator), tone: group.tone };
   });
   const series = [
     ...parentGroups.map(({ name, ...group }) => ({ ...group, label: `${name} late or absent` })),

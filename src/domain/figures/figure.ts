@@ -10,7 +10,13 @@ type ItemRecords = { [Type in ItemRecordType]: RecordOf<Type> } & { scheduleDay:
 
 /** One of the records or days that a figure is calculated from. */
 export type FigureItem<Type extends keyof ItemRecords = keyof ItemRecords> = {
-  [Key in Type]: { type: Key; date: LocalDate; record: ItemRecords[Key] };
+  [Key in Type]: {
+    type: Key;
+    date: LocalDate;
+    record: ItemRecords[Key];
+    /** In a balance or arrears, the amount that is owed for this record. */
+    owedMinor?: number;
+  };
 }[Type];
 
 /** Reads as "`label`: `value` `detail`", e.g. "Jordan late: 9 of 31 logged exchanges, median 22 minutes". */
@@ -20,6 +26,8 @@ export type Figure = {
   detail: string;
   /** The numerator's share of the denominator, from 0 to 1. Null when the figure is not a share. */
   fraction: number | null;
+  /** The tone of the chart series that holds the same items. */
+  tone?: SeriesStyle['tone'];
   items: FigureItem[];
 };
 

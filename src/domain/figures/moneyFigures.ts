@@ -40,7 +40,10 @@ function calculateExpenseFigures({ records, dateRange }: Dataset, context: Curre
     label: `Paid by ${names[parent]}`,
     items: items.filter(({ record }) => record.paidBy === parent),
   }));
-  const figures = series.map((group) => buildAmountFigure(group.label, group.items));
+  const figures: Figure[] = series.map((group) => ({
+    ...buildAmountFigure(group.label, group.items),
+    tone: group.tone,
+  }));
   const disputedItems = items.filter(({ record }) => record.status === 'disputed');
   if (disputedItems.length > 0) {
     figures.push(
@@ -82,7 +85,10 @@ function buildBalanceFigures({ ledger, dateRange }: Dataset, context: CurrencyCo
       value: formatAmount(Math.abs(closingBalanceMinor)),
       detail: `${direction}on ${formatter.formatDate(endDate)}, across ${formatCount(openExpenses.length, 'open expense')}`,
       fraction: null,
-      items: listFigureItems('expense', openExpenses),
+      items: listFigureItems('expense', openExpenses).map((item) => ({
+        ...item,
+        owedMinor: Math.abs(balancesByExpense.get(item.record) ?? 0),
+      })),
     },
   ];
 }
@@ -113,7 +119,10 @@ function buildSupportFigures(payer: Parent, { ledger, dateRange }: Dataset, cont
       value: formatAmount(arrearsMinor),
       detail: `of ${formatDueAmount(ledgers)} due in all by ${formatter.formatDate(asOfDate)}`,
       fraction: null,
-      items: listFigureItems('supportOrder', orders),
+      items: listFigureItems('supportOrder', orders).map((item, index) => ({
+        ...item,
+        owedMinor: ledgers[index]?.arrearsMinor,
+      })),
     },
   ];
 }

@@ -33,22 +33,24 @@ export function calculateScheduleFigures(dataset: Dataset, context: FigureContex
   const listActualNights = (parent: Parent): DayItem[] =>
     filterDays(confirmedItems, (day) => (day.record?.actualParent ?? day.parent) === parent);
 
-  const plannedFigures = PARENTS.map((parent) =>
-    buildCountFigure(
+  const plannedFigures = PARENTS.map((parent) => ({
+    ...buildCountFigure(
       `Planned overnights with ${names[parent]}`,
       filterDays(items, (day) => day.parent === parent),
       { count: items.length, noun: 'scheduled night' },
       `${calculatePercentages(totals.plannedOvernights)?.[parent]}%`,
     ),
-  );
-  const actualFigures = PARENTS.map((parent) =>
-    buildCountFigure(
+    tone: PARENT_SERIES_STYLES[parent].tone,
+  }));
+  const actualFigures = PARENTS.map((parent) => ({
+    ...buildCountFigure(
       `Actual overnights with ${names[parent]}`,
       listActualNights(parent),
       { count: confirmedItems.length, noun: 'confirmed night' },
       `${calculatePercentages(totals.actualOvernights)?.[parent]}% (${totals.confirmedPlannedOvernights[parent]} planned)`,
     ),
-  );
+    tone: PARENT_SERIES_STYLES[parent].tone,
+  }));
   const deviationFigure = buildCountFigure('Deviations', deviationItems, {
     count: confirmedItems.length,
     noun: 'confirmed day',

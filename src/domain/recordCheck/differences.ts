@@ -1,7 +1,7 @@
 import { serializeCanonically } from '../audit';
 
 /** A record as it was read from storage. Any part of it can have been altered, so none of it is validated. */
-export type UnverifiedRecord = { entityType: string; entityId: string; fields: unknown };
+type UnverifiedRecord = { entityType: string; entityId: string; fields: unknown };
 
 export type Difference = {
   subject: 'auditEvent' | 'priorVersion' | 'record' | 'logIndex' | 'file';

@@ -4,7 +4,6 @@ import { ListRow } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import type { ScheduleDay } from '../../domain/schedule';
 import { DAY_STATUS_LABELS } from '../../domain/schedule/dayRecord';
-import { joinDetails } from '../../domain/text';
 import { getParentTile, STATUS_APPEARANCE } from '../schedule/scheduleAppearance';
 
 export function FigureDayRow({ day, onPress }: { day: ScheduleDay; onPress(): void }): ReactElement | null {
@@ -12,15 +11,13 @@ export function FigureDayRow({ day, onPress }: { day: ScheduleDay; onPress(): vo
   const { date, parent, status, record } = day;
   if (!parent) return null;
   const actualParent = record?.actualParent ?? parent;
+  const outcome = `With ${names[actualParent]}${actualParent === parent ? '' : `, not ${names[parent]}`}`;
   const isUpcoming = status === 'unconfirmed' && date >= today;
   return (
     <ListRow
       {...getParentTile(actualParent, names)}
       title={formatter.formatListDate(date, today)}
-      subtitle={joinDetails(
-        `Planned with ${names[parent]}`,
-        actualParent !== parent && `Actually with ${names[actualParent]}`,
-      )}
+      subtitle={status === 'unconfirmed' ? `Planned with ${names[parent]}` : outcome}
       pill={
         isUpcoming
           ? null

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { EntryRow } from '../../components';
-import { useProfile } from '../../context/ProfileContext';
+import { useProfile, type ProfileState } from '../../context/ProfileContext';
 import type { LocalDate } from '../../domain/dates';
 import type { LogEntry } from '../../domain/entries/logEntry';
 import type { FigureItem } from '../../domain/figures/figure';
@@ -22,21 +22,26 @@ import { FigureDayRow } from './FigureDayRow';
 const MONEY_ROUTES = { expense: 'ExpenseDetail', payment: 'PaymentDetail', supportOrder: 'SupportLedger' } as const;
 const MONEY_APPEARANCES = { payment: PAYMENT_APPEARANCE, supportOrder: SUPPORT_APPEARANCE };
 
-function MoneyItemRow({ item }: { item: FigureItem<keyof typeof MONEY_ROUTES> }): ReactElement {
+type MoneyItem = FigureItem<keyof typeof MONEY_ROUTES>;
+
+function describeMoneyItem({ type, date, record, owedMinor }: MoneyItem, profile: ProfileState): string {
+  const shortDate = formatShortDate(date, profile);
+  if (type === 'supportOrder') return `First due ${shortDate}`;
+  const payer = describePayer(type === 'expense' ? record.paidBy : record.payer, profile.names);
+  const fullAmount = profile.formatter.formatMoney(record.amountMinor, record.currency);
+  return joinDetails(shortDate, owedMinor === undefined ? payer : `${payer} ${fullAmount}`);
+}
+
+function MoneyItemRow({ item }: { item: MoneyItem }): ReactElement {
   const navigation = useNavigation();
   const profile = useProfile();
-  const { type, date, record } = item;
-  const shortDate = formatShortDate(date, profile);
-  const subtitle =
-    type === 'supportOrder'
-      ? `First due ${shortDate}`
-      : joinDetails(shortDate, describePayer(type === 'expense' ? record.paidBy : record.payer, profile.names));
+  const { type, record, owedMinor } = item;
   return (
     <AmountRow
       {...(type === 'expense' ? getExpenseAppearance(record) : MONEY_APPEARANCES[type])}
       title={getRecordDefinition(type).getTitle(record)}
-      subtitle={subtitle}
-      amount={profile.formatter.formatMoney(record.amountMinor, record.currency)}
+      subtitle={describeMoneyItem(item, profile)}
+      amount={profile.formatter.formatMoney(owedMinor ?? record.amountMinor, record.currency)}
       onPress={() => navigation.navigate(MONEY_ROUTES[type], { recordId: record.id })}
     />
   );

@@ -2,28 +2,42 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Column, Icon, Row, Touchable } from '../../components';
-import { defineStyles } from '../../context/AppThemeContext';
+import { defineStyles, useAppTheme } from '../../context/AppThemeContext';
 import type { Figure } from '../../domain/figures/figure';
-import { MIN_TOUCH_SIZE, RADIUS, TEXT_VARIANTS } from '../../theme';
+import { capitalizeText } from '../../domain/text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
 
 const CHEVRON_SIZE = 18;
 
+export function FigureSummary({ figure }: { figure: Figure }): ReactElement {
+  const styles = useStyles();
+  const theme = useAppTheme();
+  const { label, value, detail, fraction, tone = 'neutral' } = figure;
+  const backgroundColor = tone === 'neutral' ? theme.inputOutline : theme.decoration[tone];
+  return (
+    <Column fill gap="xs">
+      <Row wrap justify="space-between" align="baseline" style={styles.heading}>
+        <AppText variant="link">{label}</AppText>
+        <AppText variant="cardTitle">{value}</AppText>
+      </Row>
+      {fraction !== null && (
+        <View style={styles.track}>
+          <View style={[styles.share, { width: `${fraction * 100}%`, backgroundColor }]} />
+        </View>
+      )}
+      <AppText variant="caption" color="onSurfaceVariant">
+        {capitalizeText(detail)}
+      </AppText>
+    </Column>
+  );
+}
+
+/** Reserves the chevron's width even without `onPress`, so that the share bars of a list have one scale. */
 export function FigureRow({ figure, onPress }: { figure: Figure; onPress?(): void }): ReactElement {
   const styles = useStyles();
-  const { label, value, detail, fraction } = figure;
   const content = (
     <Row gap="sm" accessible={!onPress} style={styles.row}>
-      <Column fill gap="xs">
-        <AppText variant="label">{label}</AppText>
-        <AppText variant="caption" color="onSurfaceVariant" style={styles.sentence}>
-          <AppText variant="sheetTitle">{value}</AppText> {detail}
-        </AppText>
-        {fraction !== null && (
-          <View style={styles.track}>
-            <View style={[styles.share, { width: `${fraction * 100}%` }]} />
-          </View>
-        )}
-      </Column>
+      <FigureSummary figure={figure} />
       <View style={styles.chevron}>{onPress && <Icon name="chevron-forward" size={CHEVRON_SIZE} />}</View>
     </Row>
   );
@@ -32,9 +46,8 @@ export function FigureRow({ figure, onPress }: { figure: Figure; onPress?(): voi
 
 const useStyles = defineStyles((theme) => ({
   row: { minHeight: MIN_TOUCH_SIZE },
-  // Nested text is clipped to the outer line height on Android.
-  sentence: { lineHeight: TEXT_VARIANTS.sheetTitle.lineHeight },
+  heading: { columnGap: SPACING.md },
   track: { height: 6, borderRadius: RADIUS.full, backgroundColor: theme.divider, overflow: 'hidden' },
-  share: { height: '100%', borderRadius: RADIUS.full, backgroundColor: theme.decoration.brand },
+  share: { height: '100%', borderRadius: RADIUS.full },
   chevron: { minWidth: CHEVRON_SIZE },
 }));

@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { Card, PagedList, Screen, SectionHeader, StatusMessage } from '../../components';
+import { Card, PagedList, Row, Screen, SectionHeader, StatusMessage } from '../../components';
 import type { LocalDate } from '../../domain/dates';
 import { FIGURE_TOPICS } from '../../domain/figures/calculateFigures';
 import { resolveSelection } from '../../domain/figures/figureSelection';
 import type { ScreenProps } from '../../navigation/routeTypes';
 import { DaySheet } from '../schedule/day/DaySheet';
 import { FigureItemRow } from './FigureItemRow';
-import { FigureRow } from './FigureRow';
+import { FigureSummary } from './FigureRow';
 import { useInsights } from './useInsights';
 
 /** Lists the records behind one figure or one period of a chart, and follows edits to them. */
@@ -19,7 +19,9 @@ export function InsightEntriesScreen({ navigation, route }: ScreenProps<'Insight
 
   const header = selected?.figure ? (
     <Card>
-      <FigureRow figure={selected.figure} />
+      <Row accessible>
+        <FigureSummary figure={selected.figure} />
+      </Row>
     </Card>
   ) : (
     <SectionHeader title={selection.label} />

@@ -23,7 +23,7 @@ function InsightsContent({ defaultRange }: { defaultRange: DateRange | null }): 
 
   return (
     <>
-      <ChipGroup label="Topic" choices={TOPIC_CHOICES} value={topic} onChange={setTopic} scrollable />
+      <ChipGroup label="Topic" choices={TOPIC_CHOICES} value={topic} onChange={setTopic} />
       <DateRangeChip value={dateRange} onChange={setDateRange} onClear={clearRange} />
       <QueryContent query={query}>
         {(insights) =>

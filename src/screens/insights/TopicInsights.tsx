@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 
@@ -9,6 +10,7 @@ import type { FigureTopic } from '../../domain/figures/calculateFigures';
 import type { Figure, FigureChart } from '../../domain/figures/figure';
 import type { FigureSelection } from '../../domain/figures/figureSelection';
 import type { Insights } from '../../services/insights';
+import { SPACING } from '../../theme';
 import { FigureRow } from './FigureRow';
 
 export function TopicInsights({ topic, insights }: { topic: FigureTopic; insights: Insights }): ReactElement {
@@ -22,7 +24,7 @@ export function TopicInsights({ topic, insights }: { topic: FigureTopic; insight
 
   function renderChart(chart: FigureChart): ReactElement {
     return (
-      <Card key={chart.title}>
+      <Card key={chart.title} style={styles.chartCard}>
         <BarChart
           chart={chart}
           onPressPeriod={({ label, startDate, endDate }) =>
@@ -55,3 +57,5 @@ export function TopicInsights({ topic, insights }: { topic: FigureTopic; insight
     </>
   );
 }
+
+const styles = StyleSheet.create({ chartCard: { paddingTop: SPACING.xs } });

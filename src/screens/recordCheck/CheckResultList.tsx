@@ -1,6 +1,8 @@
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
+import { useNavigation } from '@react-navigation/native';
+
 import { AppText, Column, DetailCard, DetailHeader, DetailRow, ListRow, Notice, PagedList } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import { formatCheckCode, type CheckCodeStatus } from '../../domain/recordCheck/checkCode';
@@ -50,6 +52,7 @@ function DifferenceRow({ difference }: { difference: Difference }): ReactElement
 }
 
 function CheckSummary({ result }: { result: RecordCheckResult }): ReactElement {
+  const navigation = useNavigation();
   const { formatter, today } = useProfile();
   const { differences, earlierCodeStatus, checkedAt } = result;
   const hasPassed = differences.length === 0 && (earlierCodeStatus ?? 'unchanged') === 'unchanged';
@@ -71,7 +74,8 @@ function CheckSummary({ result }: { result: RecordCheckResult }): ReactElement {
       {differences.length > 0 && (
         <Notice
           title="What to do"
-          message="Failing storage can cause this, and so can a change made outside the app. Keep your earlier backups: one of them may hold these records as you saved them."
+          message="Failing storage or a change made outside the app can cause this. Make a new backup, and keep the earlier ones: they may hold these records as you saved them."
+          action={{ label: 'Make a backup', onPress: () => navigation.navigate('Backup') }}
         />
       )}
     </>
@@ -94,7 +98,7 @@ export function CheckResultList({ result }: { result: RecordCheckResult }): Reac
       emptyContent={
         <Column gap="md" style={styles.details}>
           <DetailCard title="Details">
-            <DetailRow label="Checked" value={counts.join(', ')} />
+            <DetailRow label="What was checked" value={counts.join(', ')} />
             <DetailRow label="Current check code" value={formatCheckCode(head)} />
           </DetailCard>
           <CheckLimitsNotice />
