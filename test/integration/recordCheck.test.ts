@@ -81,6 +81,8 @@ describe('checkRecords', () => {
     ['update incidents set deletedAt = createdAt', ['record changed: Arrived late']],
     ["update incidents set category = 'unknown'", ['record changed: Arrived late']],
     ["update incidents set childIds = '[not JSON'", ['record changed: Arrived late']],
+    ["update incidents set childIds = '{}'", ['record changed: Arrived late']],
+    ['update incidents set severity = 9e999', ['record changed: Arrived late']],
     ["update people set name = 'Max' where name = 'Leo'", ['record changed: Leo']],
     [`update attachments set sha256 = '${'0'.repeat(64)}'`, ['record changed: letter.txt']],
     ['delete from notes', ['record missing: Teacher call']],

@@ -1,7 +1,7 @@
 import { buildChainInput, EMPTY_CHAIN_HEAD, type AuditEvent, type ChainHead } from '../audit';
 import { ENTITY_TYPES, type EntityType, type RecordOf } from '../records';
 import { upgradeRecord } from '../recordUpgrades';
-import { hasSameFields, parseJsonObject, type Difference } from './differences';
+import { isDeepEqual, parseJsonObject, type Difference } from './differences';
 
 type HistoryRow = Pick<AuditEvent, 'entityType' | 'entityId' | 'schemaVersion'> & {
   auditSequence: number;
@@ -86,8 +86,8 @@ export class AuditReplay {
     const snapshot = row && parseJsonObject(row.snapshot);
     const isIntact =
       snapshot &&
-      hasSameFields({ ...row, entityType, entityId, schemaVersion, editedAt: recordedAt }, row) &&
-      hasSameFields(replaced.fields, upgradeRecord(entityType, snapshot.record as object, schemaVersion)) &&
+      isDeepEqual({ ...row, entityType, entityId, schemaVersion, editedAt: recordedAt }, row) &&
+      isDeepEqual(replaced.fields, upgradeRecord(entityType, snapshot.record as object, schemaVersion)) &&
       this.hasExpectedAttachments(event, snapshot.attachments);
     if (isIntact) return;
     this.reportDifference({
@@ -107,7 +107,7 @@ export class AuditReplay {
     const storedAttachments = snapshotAttachments.map((stored) => upgradeRecord('attachment', stored, schemaVersion));
     return (
       storedAttachments.length === expectedAttachments.length &&
-      expectedAttachments.every((expected) => storedAttachments.some((stored) => hasSameFields(expected, stored)))
+      expectedAttachments.every((expected) => storedAttachments.some((stored) => isDeepEqual(expected, stored)))
     );
   }
 

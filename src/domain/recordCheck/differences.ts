@@ -1,5 +1,3 @@
-import { serializeCanonically } from '../audit';
-
 /** A record as it was read from storage. Any part of it can have been altered, so none of it is validated. */
 type UnverifiedRecord = { entityType: string; entityId: string; fields: unknown };
 
@@ -20,23 +18,27 @@ export function getDifferenceKey({ subject, problem, sequence, record }: Differe
   return [subject, problem, sequence, record?.entityType, record?.entityId].join();
 }
 
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
 /** Returns null when `json` is not the JSON text of an object. */
 export function parseJsonObject(json: string): Record<string, unknown> | null {
   try {
     const value: unknown = JSON.parse(json);
-    return typeof value === 'object' ? (value as Record<string, unknown> | null) : null;
+    return isObject(value) ? value : null;
   } catch {
     return null;
   }
 }
 
-/** Deep equality that serializes only nested values, since most fields are primitives. */
-export function hasSameFields(expected: Record<string, unknown>, actual: Record<string, unknown> | null): boolean {
-  const fieldNames = Object.keys(expected);
-  if (!actual || Object.keys(actual).length !== fieldNames.length) return false;
-  return fieldNames.every(
-    (name) =>
-      expected[name] === actual[name] ||
-      serializeCanonically({ value: expected[name] }) === serializeCanonically({ value: actual[name] }),
+/** Deep equality of JSON values that ignores key order. Unlike canonical serialization, it accepts any `actual`. */
+export function isDeepEqual(expected: unknown, actual: unknown): boolean {
+  if (!isObject(expected) || !isObject(actual)) return expected === actual;
+  const keys = Object.keys(expected);
+  return (
+    Array.isArray(expected) === Array.isArray(actual) &&
+    keys.length === Object.keys(actual).length &&
+    keys.every((key) => isDeepEqual(expected[key], actual[key]))
   );
 }

@@ -13,7 +13,7 @@ import type { Instant } from '../../domain/dates';
 import { ENTRY_TYPES, isEntryType, type EntryType } from '../../domain/entries/logEntry';
 import { AuditReplay, type AuditBatch, type ExpectedVersion } from '../../domain/recordCheck/AuditReplay';
 import { evaluateCheckCode, type CheckCode, type CheckCodeStatus } from '../../domain/recordCheck/checkCode';
-import { getDifferenceKey, hasSameFields, type Difference } from '../../domain/recordCheck/differences';
+import { getDifferenceKey, isDeepEqual, type Difference } from '../../domain/recordCheck/differences';
 import { ENTITY_TYPES, type EntityType, type RecordOf } from '../../domain/records';
 import { throwIfCanceled, type TaskControl } from '../../domain/taskControl';
 import { getCurrentInstant } from '../../platform/Clock';
@@ -88,7 +88,7 @@ function checkRow({ replay, reportDifference }: CheckContext, table: TableCheck,
   const expectedRow = version && table.buildExpectedRow(version);
   if (!expectedRow) {
     reportDifference({ subject, problem: 'unexpected', sequence: null, record: version ?? row });
-  } else if (!hasSameFields(expectedRow, row.fields)) {
+  } else if (!isDeepEqual(expectedRow, row.fields)) {
     const { sequence } = version;
     reportDifference({ subject, problem: 'changed', sequence, record: version, storedFields: row.fields });
   }
