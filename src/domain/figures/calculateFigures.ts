@@ -14,12 +14,12 @@ type TopicDefinition = {
 export const FIGURE_TOPICS = {
   exchanges: { title: 'Exchanges', entityTypes: ['exchange'], calculateTopic: calculateExchangeFigures },
   incidents: { title: 'Incidents', entityTypes: ['incident'], calculateTopic: calculateIncidentFigures },
+  schedule: { title: 'Schedule', entityTypes: ['dayRecord'], calculateTopic: calculateScheduleFigures },
   communications: {
     title: 'Communications',
     entityTypes: ['communication'],
     calculateTopic: calculateCommunicationFigures,
   },
-  schedule: { title: 'Schedule', entityTypes: ['dayRecord'], calculateTopic: calculateScheduleFigures },
   money: { title: 'Money', entityTypes: ['expense', 'payment'], calculateTopic: calculateMoneyFigures },
 } satisfies Record<string, TopicDefinition>;
 
