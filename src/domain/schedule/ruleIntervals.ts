@@ -73,23 +73,18 @@ function listCycleIntervals(rotation: DatedRotation, { span, getDayStart }: Inte
   return intervals;
 }
 
-/** Drops an occurrence that starts while `rotation` is not in effect, and truncates one that outlasts it. */
-function listPeriodIntervals(
-  rotation: DatedRotation,
-  period: RecurringPeriod,
-  { span, getDayStart }: IntervalContext,
-): RuleInterval[] {
+/** Drops an occurrence that starts while `rotation` is not in effect. Any other keeps its full length. */
+function listPeriodIntervals(rotation: DatedRotation, period: RecurringPeriod, span: DaySpan): RuleInterval[] {
   const { parent, recurrence, startOffsetDays, startTime, endOffsetDays, endTime } = period;
   const firstDay = Math.max(rotation.firstDay - startOffsetDays, span.firstDay - endOffsetDays);
   const lastDay = Math.min(rotation.lastDay, span.lastDay) - startOffsetDays;
   if (firstDay > lastDay) return [];
   const bounds = getExplicitBounds(rotation);
-  const rotationEnd = bounds.end ?? getDayStart(rotation.lastDay + 1);
   const source = { ...rotation.source, period };
   return listRecurrenceDays(recurrence, { firstDay, lastDay })
     .map((day) => ({
       start: getMinuteIndex(day + startOffsetDays, startTime),
-      end: Math.min(getMinuteIndex(day + endOffsetDays, endTime), rotationEnd),
+      end: getMinuteIndex(day + endOffsetDays, endTime),
       parent,
       source,
     }))
@@ -137,11 +132,14 @@ export function listRuleIntervals(schedule: Schedule, { firstDay, lastDay }: Day
     span,
     getDayStart: (day) => getMinuteIndex(day, exchangeTimes[day - span.firstDay] ?? DEFAULT_EXCHANGE_TIME),
   };
+  const patterns = rotations.filter(({ source }) => source.kind === 'pattern');
+  const overrides = rotations.filter(({ source }) => source.kind === 'override');
+  const listOccurrences = (rotation: DatedRotation): RuleInterval[] =>
+    rotation.source.rule.periods.flatMap((period) => listPeriodIntervals(rotation, period, span));
   return [
-    ...rotations.flatMap((rotation) => [
-      ...listCycleIntervals(rotation, context),
-      ...rotation.source.rule.periods.flatMap((period) => listPeriodIntervals(rotation, period, context)),
-    ]),
+    ...patterns.flatMap((pattern) => listCycleIntervals(pattern, context)),
+    ...patterns.flatMap(listOccurrences),
+    ...overrides.flatMap((override) => [...listCycleIntervals(override, context), ...listOccurrences(override)]),
     ...rankRules(schedule.holidayRules).flatMap((rule) => listHolidayIntervals(rule, context)),
     ...listReassignmentIntervals(schedule, context),
   ].filter(

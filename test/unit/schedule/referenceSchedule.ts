@@ -98,7 +98,6 @@ export function createReferenceSchedule(schedule: Schedule, years: number[]) {
 
   function findOverrideParent(override: Override, instant: string, cycleDate: string) {
     const { startDate, startTime, endDate, endTime } = override;
-    if (!isWithin(instant, { ...override, startTime: '00:00' })) return undefined;
     const isInEffect = (start: string) =>
       start >= `${startDate}T${startTime ?? '00:00'}` && start < `${endDate}T${endTime ?? '24:00'}`;
     const cycleParent = isWithin(instant, override)
@@ -126,11 +125,8 @@ export function createReferenceSchedule(schedule: Schedule, years: number[]) {
       const cycleDate = instant >= getDayStart(date) ? date : addDays(date, -1);
       const cyclePattern = findPattern(cycleDate);
       const patternParent =
-        [findPattern(date), cyclePattern]
-          .map(
-            (pattern) =>
-              pattern && findPeriodParent(pattern, instant, (start) => findPattern(start.slice(0, 10)) === pattern),
-          )
+        patterns
+          .map((pattern) => findPeriodParent(pattern, instant, (start) => findPattern(start.slice(0, 10)) === pattern))
           .find(Boolean) ??
         (cyclePattern && getCycleParent(cyclePattern, cycleDate));
       if (!patternParent) return null;

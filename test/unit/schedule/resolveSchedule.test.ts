@@ -119,7 +119,7 @@ describe('recurring periods', () => {
     expect(listDaytimeVisits(day)).toEqual([{ parent: 'coparent', startTime: '18:00', endTime: '20:00' }]);
   });
 
-  test('an occurrence is dropped when it starts before its pattern, and ends when its pattern does', () => {
+  test('an occurrence is dropped when it starts before its pattern, and keeps its length when its pattern ends', () => {
     const periods = [buildPeriod()];
     const effectiveFrom = '2027-01-16';
     const startingLate = buildSchedule({
@@ -129,7 +129,16 @@ describe('recurring periods', () => {
       patterns: [buildPattern('M', { periods }), buildPattern('M', { effectiveFrom })],
     });
     expect(encodeParents(startingLate, '2027-01-15', '2027-01-17')).toBe('MMM');
-    expect(encodeParents(endingEarly, '2027-01-15', '2027-01-17')).toBe('CMM');
+    expect(encodeParents(endingEarly, '2027-01-15', '2027-01-17')).toBe('CCM');
+  });
+
+  test('a weekend that both patterns contain stays whole when the second takes effect on its Saturday', () => {
+    const periods = [buildPeriod()];
+    const schedule = buildSchedule({
+      patterns: [buildPattern('M', { periods }), buildPattern('M', { effectiveFrom: '2027-01-16', periods })],
+    });
+    expect(formatExchanges(schedule, '2027-01-15', '2027-01-18')).toEqual(['01-15 18:00 coparent', '01-17 18:00 me']);
+    expect(formatExchanges(schedule, '2027-01-17')).toEqual(['01-17 18:00 me']);
   });
 
   test('a period that ends at 00:00 has the overnight, and its exchange falls on the next date', () => {
@@ -148,6 +157,27 @@ describe('overrides', () => {
       overrides: [buildOverride('C', '2027-07-01', '2027-07-31', { exchangeTime: '10:00' })],
     });
     expect(formatExchanges(schedule, '2027-06-01', '2027-08-31')).toEqual(['07-01 10:00 coparent', '08-01 18:00 me']);
+  });
+
+  test('an override drops the occurrence that starts before it, and completes the one that starts on its endDate', () => {
+    const schedule = buildSchedule({
+      overrides: [buildOverride('M', '2027-07-03', '2027-07-30', { periods: [buildPeriod()] })],
+    });
+    expect(listCoparentDates(schedule, '2027-07-01', '2027-08-31')).toEqual([
+      '2027-07-16',
+      '2027-07-17',
+      '2027-07-30',
+      '2027-07-31',
+    ]);
+    expect(formatExchanges(schedule, '2027-08-01')).toEqual(['08-01 18:00 me']);
+  });
+
+  test('a pattern’s period resumes when an override ends during it', () => {
+    const schedule = buildSchedule({
+      patterns: [buildPattern('M', { periods: [buildPeriod()] })],
+      overrides: [buildOverride('M', '2027-07-01', '2027-07-30')],
+    });
+    expect(encodeParents(schedule, '2027-07-30', '2027-08-01')).toBe('MCM');
   });
 
   test('startTime and endTime replace the exchange times, so endDate has no overnight', () => {
