@@ -129,7 +129,7 @@ test('incident figures use the date at each entry’s own offset, and count only
   expect(formatFigures(await loadInsights('incidents', null))[0]).toBe('Incidents logged: 4 on 3 of 16 days');
 });
 
-test('communication figures count an entry with several red flags once, and include a reply of 0 minutes', async () => {
+test('communication figures give each parent’s own response time, and count an entry with several red flags once', async () => {
   const saveCommunication = (fields) => saveTestEntry(services, 'communication', fields);
   await saveCommunication({ channel: 'messageSent', repliedAt: '2027-01-14T19:00:00-06:00' });
   await saveCommunication({ channel: 'messageSent', repliedAt: '2027-01-13T19:00:00-06:00' });
@@ -138,19 +138,16 @@ test('communication figures count an entry with several red flags once, and incl
     repliedAt: '2027-01-13T17:00:00-06:00',
     redFlags: ['Threat', 'Insult'],
   });
-  await saveCommunication({ channel: 'messageIgnored', redFlags: ['Insult'] });
+  await saveCommunication({ channel: 'messageIgnored', redFlags: ['Insult'], repliedAt: '2027-01-15T09:00:00-06:00' });
   const insights = await loadInsights('communications');
 
   expect(formatFigures(insights)).toEqual([
-    'Median response time: 2 hours for the 3 of 4 with a reply time logged',
+    'Median response time of Sam: 0 minutes for the 1 of 1 message from Jordan with a reply time logged',
+    'Median response time of Jordan: 14 hours for the 2 of 2 messages from Sam with a reply time logged',
     'With a red flag: 2 of 4 logged communications',
     'Logged as ignored: 1 of 4 logged communications',
   ]);
   expect(insights.breakdowns.map(formatFigures)).toEqual([
-    [
-      'Message sent: 14 hours for the 2 of 2 with a reply time logged',
-      'Message received: 0 minutes for the 1 of 1 with a reply time logged',
-    ],
     ['Insult: 2 of 4 logged communications', 'Threat: 1 of 4 logged communications'],
   ]);
 });
@@ -182,8 +179,8 @@ describe('schedule', () => {
     const insights = await loadInsights('schedule');
 
     expect(formatFigures(insights)).toEqual([
-      'Planned overnights with Sam: 14 of 28 scheduled nights, 50%',
-      'Planned overnights with Jordan: 14 of 28 scheduled nights, 50%',
+      'Planned overnights with Sam: 14 of 28 scheduled nights, 50% (7 still to come)',
+      'Planned overnights with Jordan: 14 of 28 scheduled nights, 50% (9 still to come)',
       'Actual overnights with Sam: 3 of 4 confirmed nights, 75% (2 planned)',
       'Actual overnights with Jordan: 1 of 4 confirmed nights, 25% (2 planned)',
       'Deviations: 1 of 4 confirmed days',
@@ -247,6 +244,18 @@ describe('money', () => {
     expect(buildStatement(ledger.expenses, ledger.payments, DECEMBER)).toEqual(await getStatement(services, DECEMBER));
   });
 
+  test('the balance of a range that ends after today is dated today, and discloses later expenses', async () => {
+    await saveTestExpense(services, { ...EXPENSE, date: '2027-01-05', amountMinor: 1000 });
+    expect(formatFigures(await loadInsights('money'))[0]).toBe(
+      'Expense balance: $5.00 owed by Jordan to Sam on Jan 15, 2027, across 1 open expense',
+    );
+
+    await saveTestExpense(services, { ...EXPENSE, date: '2027-02-05', amountMinor: 1000 });
+    expect(formatFigures(await loadInsights('money', null))[0]).toBe(
+      'Expense balance: $10.00 owed by Jordan to Sam on Jan 15, 2027, across 2 open expenses, including 1 with a later date',
+    );
+  });
+
   test('keeps currencies apart', async () => {
     await saveTestExpense(services, { ...EXPENSE, date: '2027-01-05', amountMinor: 1000 });
     await saveTestExpense(services, { ...EXPENSE, date: '2027-01-06', amountMinor: 1500, currency: 'JPY' });
@@ -271,7 +280,7 @@ describe('money', () => {
     await saveTestPayment(services, { supportOrderId: order.id, date: '2027-01-11', amountMinor: 30_000 });
 
     expect(formatFigures(await loadInsights('money', { startDate: '2027-01-01', endDate: '2027-12-31' }))).toEqual([
-      'Child support paid by Jordan: $300.00 against $500.00 due in these dates',
+      'Child support paid by Jordan: $300.00 against $500.00 due in these dates so far',
       'Child support arrears of Jordan: $700.00 of $1,500.00 due in all by Jan 15, 2027',
     ]);
   });

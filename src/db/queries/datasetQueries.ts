@@ -4,7 +4,7 @@ import type { Attachment } from '../../domain/attachments';
 import type { DateRange, LocalDate } from '../../domain/dates';
 import { DATASET_TYPES, type Dataset, type DatasetType } from '../../domain/figures/dataset';
 import { ENTITY_TYPES, getRecordDate } from '../../domain/records';
-import { findSetupDate } from '../../domain/schedule';
+import { EMPTY_SCHEDULE, findSetupDate } from '../../domain/schedule';
 import type { DatabaseHandle } from '../Repository';
 import { RECORD_TABLES } from '../schema';
 import { expenses, payments } from '../schema/moneyTables';
@@ -50,9 +50,7 @@ export async function selectDataset(
   return {
     dateRange,
     records: records as Dataset['records'],
-    schedule: entityTypes.includes('dayRecord')
-      ? await selectSchedule(handle, dateRange)
-      : { patterns: [], overrides: [], holidayRules: [], dayRecords: [] },
+    schedule: entityTypes.includes('dayRecord') ? await selectSchedule(handle, dateRange) : EMPTY_SCHEDULE,
     ledger: entityTypes.includes('expense')
       ? await selectLedger(handle, dateRange.startDate)
       : { expenses: [], payments: [], supportOrders: [] },

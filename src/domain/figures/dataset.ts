@@ -1,4 +1,4 @@
-import type { DateRange } from '../dates';
+import type { DateRange, LocalDate } from '../dates';
 import type { EntityType, RecordOf } from '../records';
 import type { Schedule } from '../schedule';
 
@@ -18,6 +18,11 @@ export type DatasetType = (typeof DATASET_TYPES)[number];
 
 export function isDatasetType(entityType: EntityType): entityType is DatasetType {
   return (DATASET_TYPES as readonly string[]).includes(entityType);
+}
+
+/** Returns the date at which amounts owed are stated: the end of `dateRange`, or `today` if that is earlier. */
+export function getAsOfDate({ endDate }: DateRange, today: LocalDate): LocalDate {
+  return endDate < today ? endDate : today;
 }
 
 /** The undeleted records that the figures and the reports of one date range need. */

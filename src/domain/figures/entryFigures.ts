@@ -1,7 +1,7 @@
 import { countDaysBetween, type DateRange, type LocalDate } from '../dates';
-import { CHANNEL_LABELS } from '../entries/communication';
 import { INCIDENT_CATEGORIES } from '../options/incidentCategories';
-import { PARENTS } from '../people';
+import { getOtherParent, PARENTS, type Parent } from '../people';
+import type { Names } from '../recordDefinition';
 import { formatCount, formatDuration } from '../text';
 import { PARENT_SERIES_STYLES, REMAINDER_SERIES_STYLE } from './chartData';
 import type { Dataset } from './dataset';
@@ -10,7 +10,6 @@ import {
   buildCountFigure,
   buildFigureChart,
   calculateMedian,
-  groupByLabel,
   listFigureItems,
   NO_FIGURES,
   type Figure,
@@ -24,6 +23,9 @@ const SEVERITY_SERIES = [
   { severity: 2, label: 'Rated moderate', tone: 'caution', texture: 'hatched' },
   { severity: 1, label: 'Rated minor', tone: 'caution', texture: 'outlined' },
 ] as const;
+
+// The channel on which each parent is the one who replies. The other channels do not record who that was.
+const REPLY_CHANNELS = { me: 'messageReceived', coparent: 'messageSent' } as const;
 
 /** The denominator excludes the days after both `today` and the last item. */
 function describeDayShare(items: FigureItem[], { startDate, endDate }: DateRange, today: LocalDate): string {
@@ -87,12 +89,15 @@ export function calculateExchangeFigures({ records, dateRange }: Dataset, contex
   };
 }
 
-/** Returns an empty list when none of `items` has a reply. */
-function buildResponseFigures(label: string, items: FigureItem<'communication'>[]): Figure[] {
+/** Returns an empty list when no reply by `parent` is logged. */
+function buildResponseFigures(parent: Parent, allItems: FigureItem<'communication'>[], names: Names): Figure[] {
+  const items = allItems.filter(({ record }) => record.channel === REPLY_CHANNELS[parent]);
   const repliedItems = items.filter(({ record }) => record.responseMinutes !== null);
   const medianMinutes = calculateMedian(repliedItems.map(({ record }) => record.responseMinutes ?? 0));
   if (medianMinutes === null) return [];
-  const detail = `for the ${repliedItems.length} of ${items.length} with a reply time logged`;
+  const label = `Median response time of ${names[parent]}`;
+  const messages = `${formatCount(items.length, 'message')} from ${names[getOtherParent(parent)]}`;
+  const detail = `for the ${repliedItems.length} of ${messages} with a reply time logged`;
   return [{ label, value: formatDuration(medianMinutes), detail, fraction: null, items: repliedItems }];
 }
 
@@ -103,22 +108,17 @@ export function calculateCommunicationFigures({ records, dateRange }: Dataset, c
   const flaggedItems = items.filter(({ record }) => record.redFlags.length > 0);
   const unflaggedItems = items.filter(({ record }) => record.redFlags.length === 0);
   const ignoredItems = items.filter(({ record }) => record.channel === 'messageIgnored');
-  const channelGroups = groupByLabel(items, ({ record }) => [CHANNEL_LABELS[record.channel]]);
   const series = [
     { tone: 'caution', texture: 'solid', label: 'With a red flag', items: flaggedItems } as const,
     { ...REMAINDER_SERIES_STYLE, label: 'No red flag', items: unflaggedItems },
   ];
   return {
     figures: [
-      ...buildResponseFigures('Median response time', items),
+      ...PARENTS.flatMap((parent) => buildResponseFigures(parent, items, context.names)),
       buildCountFigure('With a red flag', flaggedItems, { count: items.length, noun }),
       buildCountFigure('Logged as ignored', ignoredItems, { count: items.length, noun }),
     ],
     breakdowns: [
-      {
-        title: 'Median response time by channel',
-        figures: channelGroups.flatMap(([label, group]) => buildResponseFigures(label, group)),
-      },
       buildCountBreakdown('Red flags', items, noun, (record) => record.redFlags),
       buildCountBreakdown('Tone', items, noun, (record) => record.tone),
       buildCountBreakdown('Topics', items, noun, (record) => record.topic),

@@ -3,7 +3,7 @@ import { buildStatement, calculateSupportLedger, sumPayments, type Expense } fro
 import { getOtherParent, PARENTS, type Parent } from '../people';
 import { formatCount } from '../text';
 import { PARENT_SERIES_STYLES, sumValues } from './chartData';
-import type { Dataset } from './dataset';
+import { getAsOfDate, type Dataset } from './dataset';
 import {
   buildCountFigure,
   buildFigureChart,
@@ -62,9 +62,9 @@ function calculateExpenseFigures({ records, dateRange }: Dataset, context: Curre
   };
 }
 
-/** Returns the closing balance of the statement, with the expenses that are open on its last day. */
+/** Returns the closing balance of the statement, with its open expenses. It is never dated after `today`. */
 function buildBalanceFigures({ ledger, dateRange }: Dataset, context: CurrencyContext): Figure[] {
-  const { names, formatter, formatAmount } = context;
+  const { names, formatter, formatAmount, today } = context;
   const { startDate, endDate } = dateRange;
   const expenses = filterByCurrency(ledger.expenses, context);
   const [statement] = buildStatement(expenses, ledger.payments, { startDate: MIN_DATE, endDate });
@@ -79,11 +79,14 @@ function buildBalanceFigures({ ledger, dateRange }: Dataset, context: CurrencyCo
   const openExpenses = expenses.filter((expense) => balancesByExpense.get(expense));
   const debtor = closingBalanceMinor > 0 ? 'coparent' : 'me';
   const direction = closingBalanceMinor === 0 ? '' : `owed by ${names[debtor]} to ${names[getOtherParent(debtor)]} `;
+  const asOfDate = getAsOfDate(dateRange, today);
+  const laterCount = openExpenses.filter(({ date }) => date > asOfDate).length;
+  const scope = `${formatCount(openExpenses.length, 'open expense')}${laterCount > 0 ? `, including ${laterCount} with a later date` : ''}`;
   return [
     {
       label: 'Expense balance',
       value: formatAmount(Math.abs(closingBalanceMinor)),
-      detail: `${direction}on ${formatter.formatDate(endDate)}, across ${formatCount(openExpenses.length, 'open expense')}`,
+      detail: `${direction}on ${formatter.formatDate(asOfDate)}, across ${scope}`,
       fraction: null,
       items: listFigureItems('expense', openExpenses).map((item) => ({
         ...item,
@@ -96,7 +99,7 @@ function buildBalanceFigures({ ledger, dateRange }: Dataset, context: CurrencyCo
 function buildSupportFigures(payer: Parent, { ledger, dateRange }: Dataset, context: CurrencyContext): Figure[] {
   const { names, formatter, formatAmount, today } = context;
   const { startDate, endDate } = dateRange;
-  const asOfDate = endDate < today ? endDate : today;
+  const asOfDate = getAsOfDate(dateRange, today);
   const orders = filterByCurrency(ledger.supportOrders, context).filter((order) => order.payer === payer);
   const ledgers = orders.map((order) => calculateSupportLedger(order, ledger.payments, asOfDate));
   const installments = ledgers.flatMap((item) => item.installments).filter(({ dueDate }) => dueDate >= startDate);
@@ -110,7 +113,7 @@ function buildSupportFigures(payer: Parent, { ledger, dateRange }: Dataset, cont
     {
       label: `Child support paid by ${names[payer]}`,
       value: formatAmount(sumPayments(payments)),
-      detail: `against ${formatDueAmount(installments)} due in these dates`,
+      detail: `against ${formatDueAmount(installments)} due in these dates${asOfDate < endDate ? ' so far' : ''}`,
       fraction: null,
       items: listFigureItems('payment', payments),
     },

@@ -1,5 +1,11 @@
 import { PARENTS, type Parent } from '../people';
-import { calculatePercentages, resolveScheduleDays, sumParentingTime, type ScheduleDay } from '../schedule';
+import {
+  calculatePercentages,
+  getActualParent,
+  resolveScheduleDays,
+  sumParentingTime,
+  type ScheduleDay,
+} from '../schedule';
 import { PARENT_SERIES_STYLES, REMAINDER_SERIES_STYLE } from './chartData';
 import type { Dataset } from './dataset';
 import {
@@ -31,17 +37,21 @@ export function calculateScheduleFigures(dataset: Dataset, context: FigureContex
   const includedDates = new Set(records.dayRecord.map(({ date }) => date));
   const deviationItems = filterDays(items, ({ status, date }) => status === 'deviation' && includedDates.has(date));
   const listActualNights = (parent: Parent): DayItem[] =>
-    filterDays(confirmedItems, (day) => (day.record?.actualParent ?? day.parent) === parent);
+    filterDays(confirmedItems, (day) => getActualParent(day) === parent);
 
-  const plannedFigures = PARENTS.map((parent) => ({
-    ...buildCountFigure(
-      `Planned overnights with ${names[parent]}`,
-      filterDays(items, (day) => day.parent === parent),
-      { count: items.length, noun: 'scheduled night' },
-      `${calculatePercentages(totals.plannedOvernights)?.[parent]}%`,
-    ),
-    tone: PARENT_SERIES_STYLES[parent].tone,
-  }));
+  const plannedFigures = PARENTS.map((parent) => {
+    const plannedItems = filterDays(items, (day) => day.parent === parent);
+    const futureCount = filterDays(plannedItems, ({ date }) => date > today).length;
+    return {
+      ...buildCountFigure(
+        `Planned overnights with ${names[parent]}`,
+        plannedItems,
+        { count: items.length, noun: 'scheduled night' },
+        `${calculatePercentages(totals.plannedOvernights)?.[parent]}%${futureCount > 0 ? ` (${futureCount} still to come)` : ''}`,
+      ),
+      tone: PARENT_SERIES_STYLES[parent].tone,
+    };
+  });
   const actualFigures = PARENTS.map((parent) => ({
     ...buildCountFigure(
       `Actual overnights with ${names[parent]}`,

@@ -1,6 +1,6 @@
 import type { DateRange, LocalDate } from '../dates';
 import type { Parent } from '../people';
-import { resolveScheduleDays, type ScheduleDay } from './resolveSchedule';
+import { getActualParent, resolveScheduleDays, type ScheduleDay } from './resolveSchedule';
 import type { Schedule } from './schedule';
 
 export type ParentCounts = Record<Parent, number>;
@@ -38,7 +38,8 @@ export function sumParentingTime(days: ScheduleDay[], today: LocalDate): Parenti
     upcomingDayCount: 0,
     unassignedDayCount: 0,
   };
-  for (const { date, parent, plannedMinutes, status, record } of days) {
+  for (const day of days) {
+    const { date, parent, plannedMinutes, status } = day;
     if (parent === null) {
       totals.unassignedDayCount++;
       continue;
@@ -46,12 +47,13 @@ export function sumParentingTime(days: ScheduleDay[], today: LocalDate): Parenti
     totals.plannedOvernights[parent]++;
     totals.plannedMinutes.me += plannedMinutes.me;
     totals.plannedMinutes.coparent += plannedMinutes.coparent;
-    if (status === 'unconfirmed') {
+    const actualParent = getActualParent(day);
+    if (actualParent === null) {
       totals[date < today ? 'unconfirmedDayCount' : 'upcomingDayCount']++;
       continue;
     }
     totals.confirmedPlannedOvernights[parent]++;
-    totals.actualOvernights[record?.actualParent ?? parent]++;
+    totals.actualOvernights[actualParent]++;
     if (status === 'deviation') totals.deviationCount++;
   }
   return totals;

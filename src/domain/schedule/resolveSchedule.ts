@@ -97,6 +97,11 @@ export function listDaytimeVisits({
   });
 }
 
+/** Returns who had the overnight, or null for a day that is not confirmed. */
+export function getActualParent({ parent, status, record }: ScheduleDay): Parent | null {
+  return status === 'unconfirmed' ? null : (record?.actualParent ?? parent);
+}
+
 /** After travel to the west, a confirmed day can be later than `today`. It stays editable. */
 export function isConfirmable({ date, parent, status }: ScheduleDay, today: LocalDate): boolean {
   return parent !== null && (date <= today || status !== 'unconfirmed');
