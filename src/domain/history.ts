@@ -1,7 +1,7 @@
 import { subtractFiles, type Attachment } from './attachments';
 import { countMinutesBetween, type Instant } from './dates';
 import { isEntryType } from './entries/logEntry';
-import type { DisplayContext } from './recordDefinition';
+import type { DisplayContext, LinkedEntries } from './recordDefinition';
 import { describeRecord, getRecordDate, type DescribedField, type EntityType, type RecordOf } from './records';
 import { formatDuration } from './text';
 
@@ -11,7 +11,10 @@ export type RecordVersion<Type extends EntityType> = { record: RecordOf<Type>; a
 export type PriorVersion<Type extends EntityType> = RecordVersion<Type> & { id: string; editedAt: Instant };
 
 /** The current version, and the prior versions from newest to oldest. */
-export type RecordDetail<Type extends EntityType> = RecordVersion<Type> & { history: PriorVersion<Type>[] };
+export type RecordDetail<Type extends EntityType> = RecordVersion<Type> & {
+  history: PriorVersion<Type>[];
+  linkedEntries?: LinkedEntries;
+};
 
 export type VersionDifference<Type extends EntityType> = {
   version: PriorVersion<Type>;
@@ -28,8 +31,9 @@ export function diffPriorVersion<Type extends EntityType>(
   entityType: Type,
   detail: RecordDetail<Type>,
   historyIndex: number,
-  display: DisplayContext,
+  { formatter, names }: DisplayContext,
 ): VersionDifference<Type> {
+  const display = { formatter, names, linkedEntries: detail.linkedEntries };
   const prior = detail.history[historyIndex];
   if (!prior) throw new RangeError(`historyIndex (${historyIndex}) must be below ${detail.history.length}`);
   const next = detail.history[historyIndex - 1] ?? detail;

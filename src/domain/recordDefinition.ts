@@ -15,7 +15,11 @@ export type Names = {
   children: Record<string, string>;
 };
 
-export type DisplayContext = { formatter: Formatter; names: Names };
+/** The undeleted log entries that day records link to, by id. */
+export type LinkedEntries = Record<string, { typeLabel: string; occurredAt: Instant }>;
+
+/** Without `linkedEntries`, a link is displayed as the entry's id. */
+export type DisplayContext = { formatter: Formatter; names: Names; linkedEntries?: LinkedEntries };
 
 /**
  * One displayed field. `formatValue` returns an empty string when there is nothing to show.

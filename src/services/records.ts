@@ -1,4 +1,5 @@
 import { selectCurrentVersion, selectPriorVersions } from '../db/queries/historyQueries';
+import { selectLinkedEntries } from '../db/queries/scheduleQueries';
 import { setRecordDeleted, writeRecord, type RecordWrite } from '../db/writeRecord';
 import type { RecordDetail } from '../domain/history';
 import type { EntityType, RecordOf } from '../domain/records';
@@ -13,7 +14,9 @@ export function getRecordDetail<Type extends EntityType>(
   return repository.runQuery(async (handle) => {
     const version = await selectCurrentVersion(handle, entityType, id);
     if (!version || version.record.deletedAt !== null) return null;
-    return { ...version, history: await selectPriorVersions(handle, entityType, [id]) };
+    const history = await selectPriorVersions(handle, entityType, [id]);
+    const records = [version, ...history].map(({ record }) => record);
+    return { ...version, history, linkedEntries: await selectLinkedEntries(handle, records) };
   });
 }
 

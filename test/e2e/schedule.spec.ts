@@ -70,7 +70,7 @@ test('a deviation keeps its reason, its linked entry and its history, and a reas
   await app.tapControls('Wednesday, January 13, 2027: Jordan. Deviation', /^Deviation: No-show/, 'Edit');
   await app.fillField('Reason', 'Nobody came by 6:45 PM.');
   await app.tapControls('Save deviation');
-  await app.expectTexts('Reason was: Nobody came.', 'Waited at the library');
+  await app.expectTexts('Reason was: Nobody came.', 'Waited at the library', /^Note on Jan 13, 2027, 6:45\sPM/);
 
   await app.tapControls('Back', /January 13/, 'Reassign this day', 'Reassign');
   await app.expectScreen('This day is already confirmed');

@@ -65,6 +65,15 @@ async function readCalendar(contents, dateRange = JANUARY) {
 }
 
 describe('exportCsv', () => {
+  test('a deviation’s linked entry is the ID in that entry’s own file', async () => {
+    await savePattern();
+    const { id } = await saveTestEntry(services, 'exchange');
+    await saveDeviation(services, '2027-01-13', { ...DEVIATION, linkedEntryId: id });
+
+    expect(await readRows('dayRecord')).toMatchObject([{ 'Linked entry': id }]);
+    expect(await readRows('exchange')).toMatchObject([{ ID: id }]);
+  });
+
   test.each(['=1+1', '+1 555 0100', '-5 degrees', '@SUM(A1)', '=HYPERLINK("a")\nsecond line', '＝1+1', ' \t=1+1'])(
     'marks the description %j as text',
     async (description) => {

@@ -41,7 +41,8 @@ export function RecordDetailScreen<Type extends EntityType>(props: RecordDetailS
   const { entityType, detail, header, onEdit, deletion, children } = props;
   const services = useServices();
   const navigation = useNavigation();
-  const fields = describeRecord(entityType, detail.record, useProfile()).filter((field) => field.value !== '');
+  const display = { ...useProfile(), linkedEntries: detail.linkedEntries };
+  const fields = describeRecord(entityType, detail.record, display).filter((field) => field.value !== '');
   const { id } = detail.record;
 
   async function confirmDeletion({

@@ -1,6 +1,9 @@
 import { and, between, gt, lt, sql } from 'drizzle-orm';
 
 import { addDaysToDate, type DateRange } from '../../domain/dates';
+import { ENTRY_TYPES } from '../../domain/entries/logEntry';
+import type { LinkedEntries } from '../../domain/recordDefinition';
+import { getRecordDate, getRecordDefinition, type EntityType, type RecordOf } from '../../domain/records';
 import type { Schedule, ScheduleRules } from '../../domain/schedule';
 import type { DatabaseHandle } from '../Repository';
 import { dayRecords, UNCONFIRMED_DAY_CONDITION } from '../schema/scheduleTables';
@@ -22,6 +25,22 @@ export async function selectSchedule(handle: DatabaseHandle, { startDate, endDat
     ...(await selectScheduleRules(handle)),
     dayRecords: await selectRecords(handle, 'dayRecord', { dateRange, dateOrder: 'ascending' }),
   };
+}
+
+/** Ignores the elements of `records` that have no `linkedEntryId`. */
+export async function selectLinkedEntries(
+  handle: DatabaseHandle,
+  records: RecordOf<EntityType>[],
+): Promise<LinkedEntries> {
+  const ids = records.flatMap((record) => ('linkedEntryId' in record && record.linkedEntryId) || []);
+  const linkedEntries: LinkedEntries = {};
+  if (ids.length === 0) return linkedEntries;
+  for (const entryType of ENTRY_TYPES) {
+    const { typeLabel } = getRecordDefinition(entryType);
+    for (const entry of await selectRecords(handle, entryType, { where: { id: ids } }))
+      linkedEntries[entry.id] = { typeLabel, occurredAt: getRecordDate(entryType, entry) };
+  }
+  return linkedEntries;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { parentSchema } from '../people';
-import type { FieldDescriptor, RecordDefinition, Stored } from '../recordDefinition';
+import type { DisplayContext, FieldDescriptor, RecordDefinition, Stored } from '../recordDefinition';
 import { createKeySchema, createLabelSchema, instantSchema, localDateSchema, textSchema } from '../validation';
 
 export const DAY_STATUS_LABELS = { unconfirmed: 'Not confirmed', asPlanned: 'As planned', deviation: 'Deviation' };
@@ -78,6 +78,12 @@ function describeParentField(
   return { label, kind: 'formatted', formatValue: ({ [field]: parent }, { names }) => (parent ? names[parent] : '') };
 }
 
+function describeLinkedEntry({ linkedEntryId }: DayRecordFields, { formatter, linkedEntries }: DisplayContext): string {
+  if (!linkedEntryId || !linkedEntries) return linkedEntryId ?? '';
+  const entry = linkedEntries[linkedEntryId];
+  return entry ? `${entry.typeLabel} on ${formatter.formatInstant(entry.occurredAt)}` : 'A deleted entry';
+}
+
 export const dayRecordDefinition: RecordDefinition<typeof dayRecordSchema> = {
   schema: dayRecordSchema,
   typeLabel: 'Schedule day',
@@ -96,12 +102,7 @@ export const dayRecordDefinition: RecordDefinition<typeof dayRecordSchema> = {
     describeParentField('Actually with', 'actualParent'),
     { label: 'Deviation type', kind: 'choice', formatValue: ({ deviationType }) => deviationType ?? '' },
     { label: 'Reason', kind: 'freeText', formatValue: ({ reason }) => reason },
-    {
-      label: 'Linked entry',
-      kind: 'formatted',
-      // The id prefix makes a change of link visible in History.
-      formatValue: ({ linkedEntryId }) => (linkedEntryId ? `Log entry ${linkedEntryId.slice(0, 8)}` : ''),
-    },
+    { label: 'Linked entry', kind: 'formatted', formatValue: describeLinkedEntry },
     {
       label: 'Confirmed',
       kind: 'formatted',
