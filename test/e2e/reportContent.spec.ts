@@ -4,38 +4,17 @@ import { expect } from '@playwright/test';
 
 import { selectChainHead } from '../../src/db/queries/auditQueries';
 import { formatCheckCode } from '../../src/domain/recordCheck/checkCode';
-import { saveExpense, savePayment, saveSupportOrder } from '../../src/services/money';
+import { saveSupportOrder } from '../../src/services/money';
 import { getProfile, updateSettings } from '../../src/services/profile';
 import { deleteRecord, saveRecord, undeleteRecord } from '../../src/services/records';
+import { buildSupportOrder, saveTestExpense, saveTestPayment } from '../fakes/moneyBuilders';
 import { createTestImage, importTestFile, saveTestEntry } from '../fakes/recordBuilders';
 import { removeWhitespace } from './support/readPdf';
 import { test } from './support/reportFixture';
 
-function saveTestExpense(services, fields) {
-  const defaults = { date: '2026-12-05', amountMinor: 10_000, currency: 'USD', category: 'Medical', description: '' };
-  const terms = {
-    paidBy: 'me',
-    mySharePct: 50,
-    status: 'unpaid',
-    requestedAt: null,
-    paidAt: null,
-    recurringMonthly: false,
-  };
-  const id = randomUUID();
-  return saveExpense(services, { id, fields: { ...defaults, ...terms, ...fields } }).then(() => id);
-}
-
 function saveTestSupportOrder(services) {
-  const id = randomUUID();
-  const terms = { payer: 'coparent', amountMinor: 30_000, currency: 'USD', frequency: 'monthly', note: '' };
-  const dates = { firstDueDate: '2026-10-01', secondDayOfMonth: null, endDate: null, amountChanges: [] };
-  return saveSupportOrder(services, { id, fields: { ...terms, ...dates } }).then(() => id);
-}
-
-function saveTestPayment(services, fields) {
-  const id = randomUUID();
-  const defaults = { expenseId: null, supportOrderId: null, date: '2026-12-10', method: 'Cash', note: '' };
-  return savePayment(services, { id, fields: { ...defaults, ...fields } }).then(() => id);
+  const order = buildSupportOrder({ amountMinor: 30_000, firstDueDate: '2026-10-01' });
+  return saveSupportOrder(services, { id: order.id, fields: order });
 }
 
 test('the first page names the family, the case, the figures and the check code', async ({ harness }) => {
@@ -225,7 +204,7 @@ test('with all dates, an upcoming court date is listed but the figures end today
   const hearing = { type: 'hearing', title: 'Review hearing', startsAt: '2027-03-01T09:00:00-06:00', location: '' };
   const fields = { ...hearing, notes: '', reminderOffsetsMin: [], notificationIds: [] };
   await saveRecord(harness.services, 'courtEvent', { id: randomUUID(), fields });
-  await saveTestExpense(harness.services, {});
+  await saveTestExpense(harness.services);
 
   const [{ text }] = await harness.generateParts();
 
@@ -238,12 +217,13 @@ test('the financial report has a statement and a support ledger, and a payment t
 }) => {
   const { services, generateParts } = harness;
   await saveTestExpense(services, { date: '2026-11-20', amountMinor: 4000, description: 'Before the range' });
-  const expenseId = await saveTestExpense(services, { description: 'Dentist' });
-  const paymentId = await saveTestPayment(services, { expenseId, amountMinor: 1500, note: 'Private note' });
-  const privateId = await saveTestExpense(services, { description: 'Private expense' });
-  await saveTestPayment(services, { expenseId: privateId, amountMinor: 700, note: 'Private payment' });
-  const supportOrderId = await saveTestSupportOrder(services);
-  await saveTestPayment(services, { supportOrderId, amountMinor: 50_000 });
+  const date = '2026-12-05';
+  const { id: expenseId } = await saveTestExpense(services, { date, description: 'Dentist' });
+  const { id: paymentId } = await saveTestPayment(services, { date, expenseId, amountMinor: 1500, note: 'Private' });
+  const { id: privateId } = await saveTestExpense(services, { date, description: 'Private expense' });
+  await saveTestPayment(services, { date, expenseId: privateId, amountMinor: 700, note: 'Private payment' });
+  const { id: supportOrderId } = await saveTestSupportOrder(services);
+  await saveTestPayment(services, { date, supportOrderId, amountMinor: 50_000 });
 
   const [{ text }] = await generateParts({
     reportType: 'finances',

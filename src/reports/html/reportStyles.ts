@@ -20,7 +20,7 @@ section + section { margin-top: 18pt; }
 h2 + .note { margin-bottom: 7pt; break-after: avoid; }
 .overline { font-size: 7.5pt; font-weight: bold; letter-spacing: 0.2pt; text-transform: uppercase; color: ${onSurfaceVariant}; }
 .typed { white-space: pre-wrap; unicode-bidi: plaintext; }
-.digest { font: 8pt/1.5 Menlo, 'Liberation Mono', monospace; color: ${onSurfaceVariant}; }
+.digest { font: 7.5pt/1.6 Menlo, 'Liberation Mono', monospace; white-space: nowrap; color: ${onSurfaceVariant}; }
 
 table { width: 100%; border-collapse: collapse; font-size: 9pt; }
 tr { break-inside: avoid; }
