@@ -79,3 +79,8 @@ export function formatByteCount(byteCount: number): string {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Compares by code unit, which is chronological for LocalDate values. */
+export function compareStrings(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}

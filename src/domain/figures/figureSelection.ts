@@ -1,6 +1,6 @@
 import type { DateRange } from '../dates';
-import { compareDates } from '../money/calendar';
 import { getRecordDate } from '../records';
+import { compareStrings } from '../text';
 import type { Figure, FigureItem, TopicFigures } from './figure';
 
 /** Identifies a figure, or one period of a chart, by values that outlast a recalculation. */
@@ -30,5 +30,5 @@ export function resolveSelection(
 function sortNewestFirst(items: FigureItem[]): FigureItem[] {
   const getWallClock = (item: FigureItem): string =>
     item.type === 'scheduleDay' ? item.date : getRecordDate(item.type, item.record);
-  return [...items].sort((first, second) => compareDates(getWallClock(first), getWallClock(second))).reverse();
+  return [...items].sort((first, second) => compareStrings(getWallClock(first), getWallClock(second))).reverse();
 }

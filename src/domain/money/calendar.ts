@@ -1,12 +1,9 @@
 import { addMonthsToDate, createLocalDate, splitLocalDate, type LocalDate } from '../dates';
-
-export function compareDates(first: LocalDate, second: LocalDate): number {
-  return Number(first > second) - Number(first < second);
-}
+import { compareStrings } from '../text';
 
 /** Returns a copy of `items`, oldest first. Items of one date keep their order. */
 export function sortByDate<Item extends { date: LocalDate }>(items: Item[]): Item[] {
-  return [...items].sort((first, second) => compareDates(first.date, second.date));
+  return [...items].sort((first, second) => compareStrings(first.date, second.date));
 }
 
 /** Returns `dayOfMonth` in the month that is `monthCount` after that of `date`, clamped to the month's length. */

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { splitLocalDate } from '../dates';
 import { parentSchema } from '../people';
 import type { RecordDefinition, Stored } from '../recordDefinition';
+import { compareStrings } from '../text';
 import { createKeySchema, localDateSchema, textSchema } from '../validation';
 import { AMOUNT_FIELDS, AMOUNT_LIMIT_ISSUE, amountMinorSchema, currencySchema } from './amountFields';
-import { compareDates } from './calendar';
 import { AMOUNT_MESSAGES, isWithinAmountLimit } from './parseAmount';
 
 export const SUPPORT_FREQUENCY_LABELS = {
@@ -60,7 +60,7 @@ export const supportOrderSchema = z
     ...order,
     secondDayOfMonth: order.frequency === 'twiceMonthly' ? order.secondDayOfMonth : null,
     amountChanges: [...order.amountChanges].sort((first, second) =>
-      compareDates(first.effectiveFrom, second.effectiveFrom),
+      compareStrings(first.effectiveFrom, second.effectiveFrom),
     ),
   }));
 

@@ -1,6 +1,6 @@
 import { getOtherParent } from '../people';
+import { compareStrings } from '../text';
 import type { ExpenseAccount } from './balances';
-import { compareDates } from './calendar';
 import type { Expense } from './expense';
 import type { Payment } from './payment';
 
@@ -25,7 +25,7 @@ export function listDebts(accounts: ExpenseAccount[]): Debt[] {
   const debts: Debt[] = [];
   const openAccounts = accounts
     .filter(({ expense, remainingMinor }) => remainingMinor > 0 && !['paid', 'disputed'].includes(expense.status))
-    .sort((first, second) => compareDates(first.expense.date, second.expense.date));
+    .sort((first, second) => compareStrings(first.expense.date, second.expense.date));
   for (const account of openAccounts) {
     const debt = getDebt(debts, getPaymentTerms(account.expense));
     if (debt.accounts.length === 0) debts.push(debt);

@@ -1,5 +1,6 @@
 import { compareInstants, getInstantDate, MAX_DATE, type LocalDate } from '../dates';
 import type { RecordMetadata } from '../recordDefinition';
+import { compareStrings } from '../text';
 import type { DayRecord } from './dayRecord';
 import type { HolidayRule } from './holidayRule';
 import type { Override } from './override';
@@ -16,11 +17,6 @@ export type Schedule = {
 export type ScheduleRules = Omit<Schedule, 'dayRecords'>;
 
 export const EMPTY_SCHEDULE: Schedule = { patterns: [], overrides: [], holidayRules: [], dayRecords: [] };
-
-/** Compares by code unit, which is chronological for LocalDate values. */
-export function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
 
 /** Returns the undeleted `rules` in ascending precedence. `id` breaks ties, so the input order never matters. */
 export function rankRules<Rule extends RecordMetadata>(rules: Rule[]): Rule[] {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ListRow, PagedList, Screen, StatusMessage } from '../../../components';
 import { useProfile } from '../../../context/ProfileContext';
-import { compareStrings } from '../../../domain/schedule';
 import { findSoleParent } from '../../../domain/schedule/rotation';
+import { compareStrings } from '../../../domain/text';
 import type { ScreenProps } from '../../../navigation/routeTypes';
 import { PARENT_TONES } from '../../../theme';
 import { RULE_APPEARANCE } from '../scheduleAppearance';
