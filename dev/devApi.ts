@@ -4,6 +4,7 @@ import { DATABASE_NAME } from '../src/platform/expo/expoSqlDriver';
 import { getProfile, type Profile } from '../src/services/profile';
 import * as recordServices from '../src/services/records';
 import type { Services } from '../src/services/Services';
+import * as benchmarkApi from './benchmarkApi';
 import { devAdapters } from './browser/devAdapters';
 import { deviceConditions } from './browser/deviceConditions';
 import { completeFirstRun, loadDemoData } from './demo/loadDemoData';
@@ -40,6 +41,7 @@ function simulateBackground(durationSeconds: number): void {
 /** The operations of the dev panel. Browser tests reach them as `window.evenkeelDev`. */
 export const devApi = {
   adapters: devAdapters,
+  benchmarkApi,
   deviceConditions,
   recordServices,
   isOpen: (): boolean => openServices !== null,
