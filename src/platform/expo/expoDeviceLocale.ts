@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DeviceLocale } from '../DeviceLocale';
@@ -7,7 +9,9 @@ export const expoDeviceLocale: DeviceLocale = {
     const [{ languageTag, regionCode, currencyCode }] = getLocales();
     const [{ uses24hourClock, firstWeekday }] = getCalendars();
     return {
-      locale: languageTag,
+      // On iOS, Hermes passes the Intl option calendar: 'gregory' to NSCalendar, which knows only 'gregorian'. Without
+      // the extension, which reaches NSLocale, th-TH and fa-IR would show Buddhist and Persian dates.
+      locale: Platform.OS === 'ios' ? `${languageTag}-u-ca-gregory` : languageTag,
       regionCode,
       currency: currencyCode,
       uses24HourClock:
