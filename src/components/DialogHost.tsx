@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { defineStyles } from '../context/AppThemeContext';
 import { useHardwareBack } from '../hooks/useHardwareBack';
+import { useLockStatus } from '../hooks/useLockStatus';
 import { closeDialog, useDialogStore, type OpenDialog } from '../stores/dialogStore';
 import { SPACING } from '../theme';
 import { AppText } from './AppText';
@@ -20,7 +21,8 @@ export function DialogHost(): ReactElement | null {
 function Dialog({ title, message, actions, cancelLabel = 'Cancel' }: OpenDialog): ReactElement {
   const styles = useStyles();
   const cancelDialog = (): void => closeDialog();
-  useHardwareBack(cancelDialog);
+  // The newest handler runs first, so a dialog that opens beneath the lock would take the lock screen's back press.
+  useHardwareBack(cancelDialog, useLockStatus() === 'open');
   useEffect(() => Keyboard.dismiss(), []);
 
   const cancelButton = <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />;
@@ -39,6 +41,8 @@ function Dialog({ title, message, actions, cancelLabel = 'Cancel' }: OpenDialog)
         role="alertdialog"
         aria-modal
         aria-label={title}
+        // View flattening would mount the children beside this view, and their escape gesture would not reach it.
+        collapsable={false}
         onAccessibilityEscape={cancelDialog}
         radius="hero"
         gap="sm"

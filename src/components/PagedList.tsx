@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
@@ -43,6 +43,8 @@ export function PagedList<Item>({
       onEndReachedThreshold={1}
       // When enabled, a record added at the top would be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      // The keyboard covers the last rows of a search result.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ padding: SPACING.lg, paddingBottom: SPACING.xs + bottomInset }}
     />

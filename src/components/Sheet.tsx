@@ -65,6 +65,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           role="dialog"
           aria-modal
           aria-label={title}
+          // View flattening would remove this view together with its escape handler.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           gap="md"
           style={[styles.content, { paddingBottom: SPACING.xl + insets.bottom }]}

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { defineStyles } from '../context/AppThemeContext';
@@ -20,7 +21,8 @@ const BOTTOM_OFFSET = 88;
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const bottomInset = useSafeAreaInsets().bottom;
+  const bottom = bottomInset + BOTTOM_OFFSET;
   const isInteractive = Boolean(toast?.isError || toast?.onUndo);
   const isAppVisible = useLockStatus() === 'open';
 
@@ -42,7 +44,8 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View
+    <KeyboardStickyView
+      offset={{ opened: bottomInset }}
       role={isError ? 'alert' : 'status'}
       style={[styles.toast, isError && styles.error, !isInteractive && styles.passive, { bottom }]}
     >
@@ -58,7 +61,7 @@ export function ToastHost(): ReactElement | null {
         </Touchable>
       )}
       {isInteractive && <IconButton label="Dismiss" icon="close" size={20} color={color} onPress={dismissToast} />}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

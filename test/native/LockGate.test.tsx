@@ -1,11 +1,13 @@
-import { BackHandler, Keyboard, Platform, Text } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, Text } from 'react-native';
 
 import { act, render, screen } from '@testing-library/react-native';
 
 import { createSharedFakes } from '../../dev/fakes/createSharedFakes';
+import { DialogHost } from '../../src/components';
 import { ProfileProvider } from '../../src/context/ProfileContext';
 import { ServicesContext } from '../../src/context/ServicesContext';
 import { LockGate } from '../../src/screens/lock/LockGate';
+import { showDialog } from '../../src/stores/dialogStore';
 
 // With an empty cache, the first render also transforms the modules that React Native loads lazily.
 jest.setTimeout(300_000);
@@ -22,6 +24,7 @@ async function renderLockGate(initialLifecycleState = 'active') {
       <ProfileProvider profile={{ settings: { lockEnabled: true } }}>
         <LockGate>
           <Text>Record text</Text>
+          <DialogHost />
         </LockGate>
       </ProfileProvider>
     </ServicesContext>,
@@ -54,6 +57,14 @@ test('the content is mounted but hidden from screen readers until the unlock', a
   expect(screen.getByText('Record text')).toBeVisible();
 });
 
+test('the error message of a failed unlock is announced to screen readers', async () => {
+  const { authenticator } = await renderLockGate();
+  const announceMessage = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await act(async () => authenticator.answerPrompt('failure'));
+  expect(announceMessage.mock.calls).toEqual([['Still locked. Tap Unlock to try again.']]);
+});
+
 test('the keyboard is dismissed when the app stops being active', async () => {
   const { appLifecycle, authenticator } = await renderLockGate();
   await act(async () => authenticator.answerPrompt('success'));
@@ -72,5 +83,21 @@ if (Platform.OS === 'android') {
     const [, handleBackPress] = addEventListener.mock.lastCall;
     expect(handleBackPress()).toBe(true);
     expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+
+  test('a dialog that opens beneath the lock receives the back button only after the unlock', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+    const pressBack = () => act(async () => addEventListener.mock.lastCall[1]());
+    const { authenticator } = await renderLockGate();
+    await act(async () => void showDialog({ title: 'Dialog title', message: '', actions: [] }));
+
+    await pressBack();
+    expect(exitApp).toHaveBeenCalledTimes(1);
+
+    await act(async () => authenticator.answerPrompt('success'));
+    expect(screen.getByText('Dialog title')).toBeVisible();
+    await pressBack();
+    expect(screen.queryByText('Dialog title')).toBeNull();
   });
 }

@@ -1,5 +1,5 @@
-import { useContext, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useEffect, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme';
 import { AppText } from '../AppText';
@@ -18,6 +18,8 @@ export type FieldFrameProps = {
 };
 
 export function ErrorText({ message }: { message: string }): ReactElement {
+  // iOS has no live regions, and Android loses this one when it flattens the row.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
       <Icon name="alert-circle" size={17} color="critical" />
