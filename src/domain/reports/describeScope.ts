@@ -41,7 +41,8 @@ export function describeScope(scope: Scope): Fact[] {
   const isReduced = (countRecords: (dataset: Dataset) => number): boolean =>
     countRecords(filteredDataset) < countRecords(fullDataset);
   const filters = joinSentences(
-    options.childId && `Only incidents marked with the child ${names.children[options.childId]} are included.`,
+    options.childId &&
+      `Among incidents, only those marked with the child ${names.children[options.childId]} are included.`,
     categoryName && `${REPORT_DEFINITIONS[options.reportType].categoryLabel}: “${categoryName}” only.`,
     excludedCount > 0 && `${names.me} left out ${excludedCount} of ${matchingCount} matching entries.`,
   );

@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate } from '../dates';
-import type { Dataset } from '../figures/dataset';
+import { getAsOfDate, type Dataset } from '../figures/dataset';
 import type { Payment } from '../money/payment';
 import { getSharePct } from '../money/shares';
 import { buildStatement, type CurrencyStatement, type StatementLine } from '../money/statement';
@@ -119,7 +119,7 @@ export function buildMoneyTables(
   today: LocalDate,
   context: PrintContext,
 ): PrintedTable[] {
-  const elapsedRange = { ...dateRange, endDate: dateRange.endDate < today ? dateRange.endDate : today };
+  const elapsedRange = { ...dateRange, endDate: getAsOfDate(dateRange, today) };
   return [
     ...buildStatement(expenses, payments, dateRange).map((statement) => buildStatementTable(statement, context)),
     ...supportOrders.flatMap((order) => buildSupportTables(order, payments, elapsedRange, context)),

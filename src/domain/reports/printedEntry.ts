@@ -1,5 +1,5 @@
 import type { Attachment } from '../attachments';
-import { getInstantOffset, getInstantTime } from '../dates';
+import { getInstantOffset, getInstantTime, type Instant } from '../dates';
 import { describeExchangeOutcome } from '../entries/exchange';
 import { isEntryType } from '../entries/logEntry';
 import { describeRecordingDelay, diffPriorVersion, type PriorVersion } from '../history';
@@ -63,7 +63,8 @@ export function getEntryTitle({ entityType, record }: ReportEntry, { names }: Di
 
 /** Blanks what is private or has no meaning outside the app. */
 function blankUnprintedFields({ entityType, record }: ReportEntry, context: PrintContext): ReportEntry['record'] {
-  if (entityType === 'dayRecord') return { ...record, linkedEntryId: null };
+  if (entityType === 'dayRecord' && !context.display.linkedEntries?.[record.linkedEntryId ?? ''])
+    return { ...record, linkedEntryId: null };
   if (entityType !== 'courtEvent') return record;
   return { ...record, reminderOffsetsMin: [], notes: context.includesCourtNotes ? record.notes : '' };
 }
@@ -82,6 +83,23 @@ function describeRelatedEntry({ entityType, record }: ReportEntry, context: Prin
   if (entityType !== 'dayRecord' && entityType !== 'payment') return [];
   const entryNumber = context.entryNumbersById.get(entityType === 'payment' ? record.expenseId : record.linkedEntryId);
   return entryNumber ? [{ label: 'See also', kind: 'formatted', value: `Entry ${entryNumber}` }] : [];
+}
+
+/** Explains why a payment is smaller than its proof, which is attached to the first payment of the transfer. */
+function describeTransfer({ entityType, record }: ReportEntry, context: PrintContext): DescribedField[] {
+  if (entityType !== 'payment' || record.transferId === null) return [];
+  const entryNumber = record.transferId !== record.id && context.entryNumbersById.get(record.transferId);
+  const value = entryNumber ? `The same transfer as entry ${entryNumber}` : 'One transfer for several expenses';
+  return [{ label: 'Part of', kind: 'formatted', value }];
+}
+
+/** A day record can begin as a reassignment, days before it happens. Its entry begins with its first confirmation. */
+function getEntryOrigin({ entry, history }: EntrySource): Pick<EntrySource, 'history'> & { recordedAt: Instant } {
+  const versionCount = history.findLastIndex(({ record }) => !('confirmedAt' in record) || record.confirmedAt) + 1;
+  return {
+    recordedAt: history[versionCount]?.editedAt ?? entry.record.createdAt,
+    history: history.slice(0, versionCount),
+  };
 }
 
 /** Returns the saves that changed a field or an attachment. An undone deletion, for example, is not an edit. */
@@ -118,7 +136,8 @@ export function describeEntry(source: EntrySource, context: PrintContext): Print
   const { date, instant } = getEntryTime(entry);
   const title = context.redactText(getEntryTitle(entry, context.display), record.id);
   const printedDate = formatter.formatDate(date, 'weekdayMedium');
-  const recordingTime = formatter.formatInstant(record.createdAt);
+  const { recordedAt, history } = getEntryOrigin(source);
+  const recordingTime = formatter.formatInstant(recordedAt);
   const delay = isEntryType(entityType) ? `, ${describeRecordingDelay(entityType, record).toLowerCase()}` : '';
 
   // The heading shows the title and the date, so the first field that repeats each is dropped. An exchange keeps its
@@ -130,7 +149,7 @@ export function describeEntry(source: EntrySource, context: PrintContext): Print
   const headingValues = entityType === 'exchange' ? [] : [title, ...dateValues];
   const repeatedFields = headingValues.map((value) => fields.find((field) => field.value === value));
 
-  const edits = listEdits(source, context);
+  const edits = listEdits({ ...source, history }, context);
   const lastEditTime = edits[0] && formatter.formatInstant(edits[0].version.editedAt);
   return {
     number,
@@ -142,7 +161,11 @@ export function describeEntry(source: EntrySource, context: PrintContext): Print
       instant === null
         ? null
         : { clockTime: formatter.formatTime(getInstantTime(instant)), offset: `UTC${getInstantOffset(instant)}` },
-    fields: [...fields.filter((field) => !repeatedFields.includes(field)), ...describeRelatedEntry(entry, context)],
+    fields: [
+      ...fields.filter((field) => !repeatedFields.includes(field)),
+      ...describeTransfer(entry, context),
+      ...describeRelatedEntry(entry, context),
+    ],
     exhibits,
     recordingNote: `Recorded ${recordingTime}${delay}`,
     editNote: lastEditTime

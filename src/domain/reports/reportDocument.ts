@@ -1,6 +1,7 @@
 import type { Attachment } from '../attachments';
 import type { ChainHead } from '../audit';
 import { getInstantDate, type DateRange, type Instant } from '../dates';
+import { isEntryType } from '../entries/logEntry';
 import { calculateFigures, type FigureTopic } from '../figures/calculateFigures';
 import type { Dataset } from '../figures/dataset';
 import { groupByLabel, type FigureContext, type TopicFigures } from '../figures/figure';
@@ -8,7 +9,7 @@ import type { Formatter } from '../formatter';
 import type { PriorVersion } from '../history';
 import { collectNames, type Person } from '../people';
 import { formatCheckCode } from '../recordCheck/checkCode';
-import type { Names } from '../recordDefinition';
+import type { LinkedEntries, Names } from '../recordDefinition';
 import type { Settings } from '../settings';
 import { abbreviateChildNames } from './childInitials';
 import { describeScope, type Fact } from './describeScope';
@@ -31,6 +32,7 @@ type ReportSource = {
   matchingCount: number;
   attachments: Attachment[];
   priorVersions: PriorVersion<ReportEntityType>[];
+  linkedEntries: LinkedEntries;
   /** Includes removed children. */
   people: Person[];
   settings: Settings;
@@ -106,9 +108,20 @@ function redactNames({ me, coparent, children }: Names, redactText: RedactText):
   };
 }
 
-function describeFamily(people: Person[], names: Names): Fact[] {
+/** A report that can hold log entries mentions only its own. Any other mentions those that are not left out. */
+function filterLinkedEntries({ linkedEntries, entryIds }: ReportSource, options: ReportOptions): LinkedEntries {
+  const hasLogEntries = REPORT_DEFINITIONS[options.reportType].entityTypes.some(isEntryType);
+  return Object.fromEntries(
+    Object.entries(linkedEntries).filter(([id]) =>
+      hasLogEntries ? entryIds.has(id) : !options.excludedIds.includes(id),
+    ),
+  );
+}
+
+/** `childId` is set when every entry concerns that child. */
+function describeFamily(people: Person[], names: Names, childId: string | null): Fact[] {
   const children = people
-    .filter(({ role, deletedAt }) => role === 'child' && deletedAt === null)
+    .filter(({ id, role, deletedAt }) => (childId ? id === childId : role === 'child' && deletedAt === null))
     .map(({ id, birthYear }) => `${names.children[id]}${birthYear ? ` (born ${birthYear})` : ''}`);
   return [
     { label: 'Recorded by', value: names.me },
@@ -132,7 +145,8 @@ export function buildReportDocument(source: ReportSource, options: ReportOptions
   const dateRange = options.dateRange ?? trimRecordedRange(fullDataset.dateRange, sortedEntries, today);
   const filteredDataset = { ...filterDataset(fullDataset, entryIds, options), dateRange };
   const entryNumbersById = new Map(sortedEntries.map(({ record }, index) => [record.id, index + 1]));
-  const context = { ...options, display: { formatter, names }, redactText, entryNumbersById };
+  const display = { formatter, names, linkedEntries: filterLinkedEntries(source, options) };
+  const context = { ...options, display, redactText, entryNumbersById };
   const categoryName = category && redactText(formatCategory(reportType, category), FIRST_PAGE_ID);
   const scope = {
     options,
@@ -146,7 +160,7 @@ export function buildReportDocument(source: ReportSource, options: ReportOptions
   const firstPage = {
     caseName: redactText(settings.caseName, FIRST_PAGE_ID),
     caseNumber: redactText(settings.caseNumber, FIRST_PAGE_ID),
-    familyFacts: describeFamily(source.people, names),
+    familyFacts: describeFamily(source.people, names, reportType === 'incidents' ? options.childId : null),
     scopeFacts: describeScope(scope),
     figureGroups: figureTopics
       .map((topic) => calculateFigureGroup(topic, filteredDataset, { formatter, names, today }, redactText))

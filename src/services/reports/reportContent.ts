@@ -4,6 +4,7 @@ import { selectDataset, selectRecordedRange } from '../../db/queries/datasetQuer
 import { selectPriorVersions } from '../../db/queries/historyQueries';
 import { selectRecords } from '../../db/queries/recordQueries';
 import { countReportEntries, selectReportEntryIds } from '../../db/queries/reportQueries';
+import { selectLinkedEntries } from '../../db/queries/scheduleQueries';
 import { selectSettings } from '../../db/queries/settingsQueries';
 import { getInstantDate } from '../../domain/dates';
 import { createFormatter } from '../../domain/formatter';
@@ -30,12 +31,16 @@ export async function loadReportDocument(
     const entryIds = await selectReportEntryIds(handle, options, options.excludedIds);
     const versionLists = [];
     for (const entityType of entityTypes) versionLists.push(await selectPriorVersions(handle, entityType, entryIds));
+    const dataset = await selectDataset(handle, dateRange, datasetTypes);
+    const priorVersions = versionLists.flat();
+    const linkingRecords = [...dataset.records.dayRecord, ...priorVersions.map(({ record }) => record)];
     return {
-      dataset: await selectDataset(handle, dateRange, datasetTypes),
+      dataset,
       entryIds: new Set(entryIds),
       matchingCount: await countReportEntries(handle, options, []),
       attachments: await selectAttachments(handle, entryIds),
-      priorVersions: versionLists.flat(),
+      priorVersions,
+      linkedEntries: await selectLinkedEntries(handle, linkingRecords),
       people: await selectRecords(handle, 'person', { includeDeleted: true }),
       settings: await selectSettings(handle),
       chainHead: await selectChainHead(handle),
