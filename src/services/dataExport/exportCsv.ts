@@ -1,4 +1,4 @@
-import { selectAttachments } from '../../db/queries/attachmentQueries';
+import { selectExportAttachments } from '../../db/queries/attachmentQueries';
 import { selectVisibleAttachments } from '../../db/queries/datasetQueries';
 import { selectRecords } from '../../db/queries/recordQueries';
 import type { DatabaseHandle } from '../../db/Repository';
@@ -55,7 +55,7 @@ export async function exportCsv(services: Services, request: CsvRequest): Promis
   const { records, attachments } = await services.repository.runQuery(async (handle) => {
     const selected = await selectCsvRecords(handle, { ...request, dateRange });
     const ids = selected.map(({ id }) => id);
-    return { records: selected, attachments: await selectAttachments(handle, ids) };
+    return { records: selected, attachments: await selectExportAttachments(handle, ids) };
   });
   if (records.length === 0) {
     throw new UserError(`No ${entityType} record matches the request`, {

@@ -1,4 +1,4 @@
-import { selectAttachments } from '../../db/queries/attachmentQueries';
+import { selectExportAttachments } from '../../db/queries/attachmentQueries';
 import { selectChainHead } from '../../db/queries/auditQueries';
 import { selectDataset, selectRecordedRange } from '../../db/queries/datasetQueries';
 import { selectPriorVersions } from '../../db/queries/historyQueries';
@@ -38,7 +38,7 @@ export async function loadReportDocument(
       dataset,
       entryIds: new Set(entryIds),
       matchingCount: await countReportEntries(handle, options, []),
-      attachments: await selectAttachments(handle, entryIds),
+      attachments: await selectExportAttachments(handle, entryIds),
       priorVersions,
       linkedEntries: await selectLinkedEntries(handle, linkingRecords),
       people: await selectRecords(handle, 'person', { includeDeleted: true }),

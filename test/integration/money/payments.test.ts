@@ -1,3 +1,4 @@
+import { DEFAULT_REPORT_OPTIONS } from '../../../src/domain/reports/reportOptions';
 import {
   deletePayment,
   deleteWithPayments,
@@ -11,6 +12,7 @@ import {
   undeletePayment,
   undeleteWithPayments,
 } from '../../../src/services/money';
+import { loadReportDocument } from '../../../src/services/reports/reportContent';
 import { createTestServices } from '../../fakes/createTestServices';
 import {
   buildPayment,
@@ -90,6 +92,27 @@ describe('saveTransfer', () => {
       ],
       transferProof: [{ fileName: 'proof.txt' }],
     });
+  });
+
+  test('a report prints the proof once while any payment of the transfer is in it', async () => {
+    const oldest = await saveTestExpense(services, { date: '2027-01-02', category: 'Dental' });
+    await saveTestExpense(services, { date: '2027-01-14', category: 'Travel' });
+    const fields = buildPayment({ amountMinor: 12000 });
+    const attachments = [await importTestFile(services, 'proof.txt', new Uint8Array([1]))];
+    await saveTransfer(services, { id: fields.id, fields, attachments });
+    async function listExhibitNames(category: string | null) {
+      const options = { ...DEFAULT_REPORT_OPTIONS, reportType: 'finances', category } as const;
+      return (await loadReportDocument(services, options)).exhibits.map(({ fileName }) => fileName);
+    }
+
+    expect(await listExhibitNames(null)).toEqual(['proof.txt']);
+    expect(await listExhibitNames('Travel')).toEqual(['proof.txt']);
+    await deleteWithPayments(services, 'expense', oldest.id);
+    expect(await listExhibitNames(null)).toEqual(['proof.txt']);
+    const { payments } = await readMoneyRecords(services);
+    expect((await getPaymentLinks(services, payments[1]!)).transferProof).toMatchObject([{ fileName: 'proof.txt' }]);
+    for (const { id } of payments) await deletePayment(services, id);
+    expect(await listExhibitNames(null)).toEqual([]);
   });
 
   test('refuses more than is owed', async () => {
