@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { normalizeNumberText } from './money/numberText';
 import type { Names, RecordDefinition, Stored } from './recordDefinition';
 import { createLabelSchema } from './validation';
 
@@ -20,8 +21,7 @@ export const personSchema = z.object({
 export const personFormSchema = personSchema.extend({
   birthYear: z
     .string()
-    .normalize('NFKC')
-    .trim()
+    .overwrite(normalizeNumberText)
     .regex(/^(\d{4})?$/, BIRTH_YEAR_MESSAGE)
     .transform((text) => (text === '' ? null : Number(text)))
     .pipe(personSchema.shape.birthYear),

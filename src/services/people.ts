@@ -1,5 +1,6 @@
-import { selectRecords } from '../db/queries/recordQueries';
+import { selectRecords, selectRequiredRecord } from '../db/queries/recordQueries';
 import { upsertSettings } from '../db/queries/settingsQueries';
+import type { DatabaseHandle } from '../db/Repository';
 import { setRecordDeleted, writeRecord, type RecordWrite } from '../db/writeRecord';
 import { UserError } from '../domain/errors';
 import { DUPLICATE_NAME_MESSAGE, type Family } from '../domain/family';
@@ -36,16 +37,19 @@ export function createFamily(
   });
 }
 
+async function assertUniqueName(handle: DatabaseHandle, { id, name }: Pick<Person, 'id' | 'name'>): Promise<void> {
+  const people = await selectRecords(handle, 'person');
+  const duplicate = people.find((other) => other.id !== id && isSameLabel(other.name, name));
+  if (!duplicate) return;
+  throw new UserError(`name equals that of person ${duplicate.id}`, {
+    userMessage: DUPLICATE_NAME_MESSAGE,
+    fieldName: 'name',
+  });
+}
+
 export function savePerson({ repository }: Services, write: RecordWrite<'person'>): Promise<Person> {
   return repository.runTransaction(async (transaction) => {
-    const people = await selectRecords(transaction, 'person');
-    const duplicate = people.find(({ id, name }) => id !== write.id && isSameLabel(name, write.fields.name));
-    if (duplicate) {
-      throw new UserError(`name equals that of person ${duplicate.id}`, {
-        userMessage: DUPLICATE_NAME_MESSAGE,
-        fieldName: 'name',
-      });
-    }
+    await assertUniqueName(transaction, { id: write.id, name: write.fields.name });
     return writeRecord(transaction, 'person', write);
   });
 }
@@ -59,5 +63,13 @@ export function removeChild({ repository }: Services, childId: string): Promise<
       });
     }
     await setRecordDeleted(transaction, 'person', childId, true);
+  });
+}
+
+/** Reverses `removeChild`. Throws when another person has taken the name meanwhile. */
+export function undeleteChild({ repository }: Services, childId: string): Promise<void> {
+  return repository.runTransaction(async (transaction) => {
+    await assertUniqueName(transaction, await selectRequiredRecord(transaction, 'person', childId));
+    await setRecordDeleted(transaction, 'person', childId, false);
   });
 }

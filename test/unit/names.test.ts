@@ -1,6 +1,6 @@
 import { familySchema } from '../../src/domain/family';
 import { sanitizeFileName } from '../../src/domain/fileNames';
-import { abbreviateParentNames } from '../../src/domain/people';
+import { abbreviateParentNames, personFormSchema } from '../../src/domain/people';
 
 test.each([
   ['Sam', 'Jordan', 'S', 'J'],
@@ -30,4 +30,8 @@ test.each([
   [`${'😡'.repeat(300)}.jpg`, `${'😡'.repeat(56)}.jpg`],
 ])('sanitizeFileName case %# yields one valid path segment', (fileName, expectedName) => {
   expect(sanitizeFileName(fileName)).toBe(expectedName);
+});
+
+test.each([' 2018 ', '２０１８', '٢٠١٨', '۲۰۱۸'])('personFormSchema parses the birthYear "%s" as 2018', (birthYear) => {
+  expect(personFormSchema.parse({ name: 'Mia', role: 'child', birthYear }).birthYear).toBe(2018);
 });

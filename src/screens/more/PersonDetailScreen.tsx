@@ -4,7 +4,7 @@ import { RecordDetailScreen, RecordLoader } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { getRoleLabel } from '../../domain/people';
 import type { ScreenProps } from '../../navigation/routeTypes';
-import { removeChild } from '../../services/people';
+import { removeChild, undeleteChild } from '../../services/people';
 import { PERSON_TONES } from './personTones';
 
 export function PersonDetailScreen({ route, navigation }: ScreenProps<'PersonDetail'>): ReactElement {
@@ -14,6 +14,7 @@ export function PersonDetailScreen({ route, navigation }: ScreenProps<'PersonDet
     noun: 'child',
     message: 'The name is no longer offered on new entries. Existing entries keep it.',
     onDelete: () => removeChild(services, recordId),
+    onUndo: () => undeleteChild(services, recordId),
   };
   return (
     <RecordLoader entityType="person" recordId={recordId}>
