@@ -1,5 +1,7 @@
 import type { AttachmentFile } from './attachments';
-import type { Instant } from './dates';
+import { countMinutesBetween, type Instant, type LocalDate } from './dates';
+
+const STALE_DRAFT_MINUTES = 60;
 
 /** The unsaved state of one form. */
 export type Draft = {
@@ -12,3 +14,16 @@ export type Draft = {
   formValues: Record<string, unknown> & { attachments?: AttachmentFile[] };
   updatedAt: Instant;
 };
+
+/**
+ * Returns `value` when it was restored from an old draft and differs from `defaultValue`, and null otherwise. The user
+ * may have opened the form for a later event, which must not take the draft's date unnoticed.
+ */
+export function findStaleDate(
+  draft: Draft | undefined,
+  { name, value, defaultValue }: { name: string; value: Instant | LocalDate; defaultValue: Instant | LocalDate },
+  now: Instant,
+): Instant | LocalDate | null {
+  if (!draft || value !== draft.formValues[name] || value === defaultValue) return null;
+  return countMinutesBetween(draft.updatedAt, now) >= STALE_DRAFT_MINUTES ? value : null;
+}

@@ -13,9 +13,14 @@ import {
 import useLatestCallback from 'use-latest-callback';
 import type { z } from 'zod';
 
+import { useProfile } from '../context/ProfileContext';
+import { useServices } from '../context/ServicesContext';
 import type { AttachmentFile } from '../domain/attachments';
-import type { Instant } from '../domain/dates';
+import { getInstantDate, type Instant } from '../domain/dates';
+import { findStaleDate } from '../domain/drafts';
 import { getUserMessage, UserError } from '../domain/errors';
+import { getCurrentInstant } from '../platform/Clock';
+import { requestConfirmation } from '../stores/dialogStore';
 import { useFormDraft } from './useFormDraft';
 
 /** Assignable to RecordWrite when the form's schema is the record's. */
@@ -29,6 +34,8 @@ type RecordFormOptions<Values, Fields> = {
   recordId?: string;
   /** Read on the first render only. Must be JSON-serializable. */
   defaultValues: Values;
+  /** The field that defaults to the current date or time. Its value from an old draft must be confirmed. */
+  dateField?: string;
   /**
    * On success the draft is removed and the screen closes. Return `canceled` to stay on the form. A thrown
    * UserError is shown at its `fieldName`; any other error is shown above the Save button.
@@ -55,21 +62,49 @@ export type RecordForm<Values extends FieldValues> = Pick<UseFormReturn<Values>,
 export function useRecordForm<Values extends FieldValues, Fields>(
   options: RecordFormOptions<Values, Fields>,
 ): RecordForm<Values> {
-  const { title, schema, onSubmit, onSaved } = options;
+  const { title, schema, dateField, onSubmit, onSaved } = options;
+  const { clock } = useServices();
+  const { formatter, today } = useProfile();
   const navigation = useNavigation();
   const draft = useFormDraft(title, options.recordId, options.defaultValues);
   const [draftRestoredAt, setDraftRestoredAt] = useState(draft.restoredDraft?.updatedAt ?? null);
   const pendingTaskRef = useRef<Promise<unknown> | null>(null);
-  const { control, getValues, setValue, setError, handleSubmit, reset, subscribe } = useForm<Values, unknown, Fields>({
+  const { control, getValues, setValue, setError, handleSubmit, reset, subscribe, trigger } = useForm<
+    Values,
+    unknown,
+    Fields
+  >({
     defaultValues: { ...draft.initialValues, ...draft.restoredDraft?.formValues } as DefaultValues<Values>,
     resolver: zodResolver(schema as z.ZodType<Fields, Values>),
   });
 
   const persistDraft = useLatestCallback((forcedField?: string) => draft.syncDraft(getValues(), forcedField));
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: () => void persistDraft() }),
-    [subscribe, persistDraft],
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ errors = {} }) {
+          void persistDraft();
+          // react-hook-form revalidates only the changed field, but a change can also resolve or hide another's error.
+          const invalidFields = Object.keys(errors).filter((name) => name !== 'root');
+          if (invalidFields.length > 0) void trigger(invalidFields as FieldPath<Values>[]);
+        },
+      }),
+    [subscribe, persistDraft, trigger],
   );
+
+  async function confirmDraftDate(): Promise<boolean> {
+    if (!dateField || options.recordId) return true;
+    const field = { name: dateField, value: getValues()[dateField], defaultValue: draft.initialValues[dateField] };
+    const staleDate = findStaleDate(draft.restoredDraft, field, getCurrentInstant(clock));
+    if (!staleDate) return true;
+    const formatDate = staleDate === getInstantDate(staleDate) ? formatter.formatListDate : formatter.formatListInstant;
+    return requestConfirmation({
+      title: 'Is the date right?',
+      message: `This comes from an earlier draft, so it’s dated ${formatDate(staleDate, today)}.`,
+      confirmLabel: 'Keep date',
+    });
+  }
 
   function showSubmitError(error: unknown): void {
     const fieldName = (error instanceof UserError ? error.fieldName : null) as FieldPath<Values> | null;
@@ -82,6 +117,7 @@ export function useRecordForm<Values extends FieldValues, Fields>(
   }
 
   async function saveFields(fields: Fields): Promise<void> {
+    if (!(await confirmDraftDate())) return;
     // A draft written after the commit would carry the saved record's id into the next new-record form.
     await draft.setSyncPaused(true);
     const submission = {

@@ -5,6 +5,7 @@ import { deleteOrphanFiles } from '../services/attachments/attachmentFiles';
 import { deleteDraft, saveDraft } from '../services/drafts';
 import type { Services } from '../services/Services';
 import { createResettableStore } from './createResettableStore';
+import { requestConfirmation } from './dialogStore';
 
 /** Mirrors the drafts table, newest first, so that a form can read its draft during its first render. */
 export const useDraftStore = createResettableStore<{ drafts: Draft[] }>({ drafts: [] });
@@ -38,4 +39,13 @@ export async function storeDraft(services: Services, key: string, draft: Draft |
 
 export function waitForDraftWrites(): Promise<void> {
   return enqueueWrite(async () => undefined);
+}
+
+export function confirmDraftDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Discard this draft?',
+    message: 'What you entered in it and haven’t saved will be removed.',
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  });
 }

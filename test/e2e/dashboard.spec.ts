@@ -40,6 +40,14 @@ test.describe('with a schedule set up one week ago', () => {
     expect(app.tapCount).toBe(3);
   });
 
+  test('Late reopens its draft some minutes later', async ({ app }) => {
+    await app.tapControls('Late', 'Jordan', 'Back');
+    await app.setClock('2027-01-15T17:40:00-06:00');
+    await app.tapControls('Late', 'Save exchange');
+    await expect(app.findControl('Logged Jordan was 25 minutes late')).toBeVisible();
+    await expect(app.findControl(/^New exchange/)).toHaveCount(0);
+  });
+
   test('a no-show takes 3 taps', async ({ app }) => {
     await app.tapControls('No-show', 'Jordan', 'Save exchange');
     await expect(app.findControl('Logged Jordan did not come')).toBeVisible();

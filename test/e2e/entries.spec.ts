@@ -61,6 +61,33 @@ test('acceptance 8: a custom scenario is offered again, and deleting it keeps th
   await expect(app.findControl('Late homework folder')).toHaveCount(0);
 });
 
+test('Save also adds a custom label that was typed but not added', async ({ app }) => {
+  await app.tapControls('New entry', /^Incident /, 'School', '+ Add your own');
+  await app.fillField('What did you see or hear?', 'The teacher called');
+  await app.fillField('Your own label', 'x'.repeat(41));
+  await app.tapControls('Save incident');
+  await app.expectTexts('Use 40 characters or fewer.');
+  await app.fillField('Your own label', 'Late homework folder');
+  await app.tapControls('Save incident');
+  await expect(app.findByRole('button', /^Late homework folder.*The teacher called/)).toBeVisible();
+});
+
+test('an error disappears when a change to another field resolves it', async ({ app }) => {
+  await app.tapControls('New entry', /^Exchange /);
+  await app.fillField('Scheduled time', '2027-01-15T17:00');
+  await app.tapControls('Save exchange');
+  await app.expectTexts('Choose which parent it was.', /Check the marked fields/);
+  await app.fillField('Actual time', '2027-01-15T17:00');
+  await expect(app.findByText(/Check the marked fields/)).toHaveCount(0);
+});
+
+test('an invalid actual time is shown even for a no-show', async ({ app }) => {
+  await app.tapControls('New entry', /^Exchange /);
+  await app.fillField('Actual time', '1927-01-15T17:00');
+  await app.tapControls('No-show', 'Jordan', 'Save exchange');
+  await app.expectTexts('Choose a date between 1970 and 2099.');
+});
+
 test('a deleted entry leaves the Log, and Undo brings it back', async ({ app }) => {
   await app.tapControls('New entry', /^Incident /, 'Safety', 'No adult present', 'Save incident');
   await app.findByRole('button', /^No adult present/).click();

@@ -22,7 +22,7 @@ test.each([
   ['late', '16:00', '17:00'],
 ])('buildExchangePrefill with outcome %s at %s sets actualAt to %s', (outcome, time, expectedTime) => {
   const slot = { kind: 'pickup', scheduledAt: createInstantAt('17:00') };
-  expect(buildExchangePrefill(slot, outcome, createInstantAt(time))).toEqual({
+  expect(buildExchangePrefill({ ...slot, outcome }, createInstantAt(time))).toEqual({
     ...slot,
     actualAt: createInstantAt(expectedTime),
     noShow: false,

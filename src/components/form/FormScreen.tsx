@@ -1,14 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
 import { useProfile } from '../../context/ProfileContext';
 import type { RecordForm } from '../../hooks/useRecordForm';
-import { requestConfirmation } from '../../stores/dialogStore';
+import { confirmDraftDiscard } from '../../stores/draftStore';
 import { Button } from '../Button';
 import { ErrorText } from '../inputs/FieldFrame';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
+import { PendingInputContext, type CommitInput } from './PendingInputContext';
 
 type FormScreenProps<Values extends FieldValues> = { form: RecordForm<Values>; saveLabel: string; children: ReactNode };
 
@@ -20,20 +21,21 @@ export function FormScreen<Values extends FieldValues>({
 }: FormScreenProps<Values>): ReactElement {
   const { formatter, today } = useProfile();
   const { draftRestoredAt } = form;
+  const [pendingInputs] = useState(() => new Set<CommitInput>());
 
-  async function confirmDiscard(): Promise<void> {
-    const message = 'What you entered here and haven’t saved will be removed.';
-    if (
-      await requestConfirmation({ title: 'Discard this draft?', message, confirmLabel: 'Discard', isDestructive: true })
-    ) {
-      await form.discardDraft();
-    }
+  async function discardDraft(): Promise<void> {
+    if (await confirmDraftDiscard()) await form.discardDraft();
+  }
+
+  async function submitForm(): Promise<void> {
+    for (const commitInput of [...pendingInputs]) await commitInput();
+    await form.submitForm();
   }
 
   const footer = (
     <>
       <FormErrorSummary control={form.control} />
-      <Button variant="save" icon="checkmark-circle" label={saveLabel} onPress={form.submitForm} />
+      <Button variant="save" icon="checkmark-circle" label={saveLabel} onPress={submitForm} />
     </>
   );
   return (
@@ -44,10 +46,10 @@ export function FormScreen<Values extends FieldValues>({
           tone="caution"
           title="Draft restored"
           message={`Last changed ${formatter.formatListInstant(draftRestoredAt, today)}. It isn’t saved yet.`}
-          action={{ label: 'Discard draft', onPress: confirmDiscard }}
+          action={{ label: 'Discard draft', onPress: discardDraft }}
         />
       )}
-      {children}
+      <PendingInputContext value={pendingInputs}>{children}</PendingInputContext>
     </Screen>
   );
 }

@@ -1,10 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
+
+import useLatestCallback from 'use-latest-callback';
 
 import { getUserMessage } from '../../domain/errors';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { TextBox } from '../inputs/TextBox';
 import { Column } from '../Layout';
+import { PendingInputContext } from './PendingInputContext';
 
 type LabelEditorProps = {
   label: string;
@@ -15,7 +18,7 @@ type LabelEditorProps = {
   onClose(): void;
 };
 
-/** An inline input that adds or renames a custom option. */
+/** An inline input that adds or renames a custom option. In a form, Save also submits its text. */
 export function LabelEditor({
   label,
   initialText = '',
@@ -25,8 +28,16 @@ export function LabelEditor({
 }: LabelEditorProps): ReactElement {
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const pendingInputs = useContext(PendingInputContext);
+  const hasText = text.trim() !== '';
+  const commitText = useLatestCallback(() => onSubmit(text).then(onClose));
   const submitText = (): Promise<void> =>
-    onSubmit(text).then(onClose, (error: unknown) => setErrorMessage(getUserMessage(error)));
+    commitText().catch((error: unknown) => setErrorMessage(getUserMessage(error)));
+
+  useEffect(() => {
+    if (hasText) pendingInputs?.add(commitText);
+    return () => void pendingInputs?.delete(commitText);
+  }, [pendingInputs, hasText, commitText]);
 
   return (
     <Column gap="sm">

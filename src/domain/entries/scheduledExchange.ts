@@ -8,6 +8,8 @@ const EARLY_ARRIVAL_MINUTES = 60;
 
 export type ExchangeSlot = { kind: Exchange['kind']; scheduledAt: Instant; loggedExchange: Exchange | null };
 
+export type SlotOutcome = Omit<ExchangeSlot, 'loggedExchange'> & { outcome: ExchangeOutcome };
+
 /** Names the exchange by what the co-parent does. */
 export function getExchangeKind({ toParent }: ScheduledExchange): Exchange['kind'] {
   return toParent === 'coparent' ? 'pickup' : 'dropoff';
@@ -36,8 +38,7 @@ export function listExchangeSlots(
 
 /** Returns the exchange form's initial values. `responsibleParent` is never assumed. */
 export function buildExchangePrefill(
-  { kind, scheduledAt }: ExchangeSlot,
-  outcome: ExchangeOutcome,
+  { kind, scheduledAt, outcome }: SlotOutcome,
   now: Instant,
 ): Partial<InputOf<'exchange'>> {
   const delayMinutes = countMinutesBetween(scheduledAt, now);

@@ -34,15 +34,18 @@ export function createExpenseFormSchema(locale: string): z.ZodType<ExpenseInput,
       ...values,
       amountMinor: tryParseAmount(values.amountMinor, values.currency, locale),
       mySharePct: parseWholeNumber(values.mySharePct),
+      // The form hides paidAt for other statuses, so its value must not fail validation.
+      paidAt: values.status === 'paid' ? values.paidAt : null,
     }))
     .pipe(expenseInputSchema);
 }
 
-export function createPaymentFormSchema(locale: string): z.ZodType<PaymentInput, PaymentText> {
+/** The amount is parsed in `fixedCurrency` when it is given, and otherwise in the form's `currency`. */
+export function createPaymentFormSchema(locale: string, fixedCurrency?: string): z.ZodType<PaymentInput, PaymentText> {
   return z
     .transform((values: PaymentText): unknown => ({
       ...values,
-      amountMinor: tryParseAmount(values.amountMinor, values.currency, locale),
+      amountMinor: tryParseAmount(values.amountMinor, fixedCurrency ?? values.currency, locale),
     }))
     .pipe(paymentInputSchema);
 }

@@ -110,3 +110,8 @@ export const INCIDENT_CATEGORIES = {
 } satisfies Record<string, { label: string; shortLabel: string; scenarios: string[] }>;
 
 export type IncidentCategory = keyof typeof INCIDENT_CATEGORIES;
+
+export const INCIDENT_CATEGORY_CHOICES = Object.entries(INCIDENT_CATEGORIES).map(([category, { shortLabel }]) => ({
+  value: category as IncidentCategory,
+  label: shortLabel,
+}));

@@ -18,13 +18,11 @@ import {
   Touchable,
 } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
-import { useServices } from '../../context/ServicesContext';
 import { getInstantTime } from '../../domain/dates';
 import { describeExchangeOutcome, EXCHANGE_KIND_LABELS, EXCHANGE_OUTCOME_LABELS } from '../../domain/entries/exchange';
-import { buildExchangePrefill, getExchangeKind, type ExchangeSlot } from '../../domain/entries/scheduledExchange';
+import { getExchangeKind, type ExchangeSlot } from '../../domain/entries/scheduledExchange';
 import type { Formatter } from '../../domain/formatter';
 import { abbreviateParentNames } from '../../domain/people';
-import { getCurrentInstant } from '../../platform/Clock';
 import type { TodaySummary } from '../../services/dashboard';
 import { MIN_TOUCH_SIZE, PARENT_TONES } from '../../theme';
 import { DaySheet } from '../schedule/day/DaySheet';
@@ -77,9 +75,8 @@ export function TodayCard(summary: TodaySummary): ReactElement {
 
 function SlotActions({ slot }: { slot: ExchangeSlot }): ReactElement {
   const { navigate } = useNavigation();
-  const { clock } = useServices();
   const { names } = useProfile();
-  const record = slot.loggedExchange;
+  const { kind, scheduledAt, loggedExchange: record } = slot;
 
   if (record) {
     return (
@@ -109,7 +106,7 @@ function SlotActions({ slot }: { slot: ExchangeSlot }): ReactElement {
           onPress={() =>
             navigate('EntryForm', {
               entryType: 'exchange',
-              prefill: buildExchangePrefill(slot, value, getCurrentInstant(clock)),
+              slotOutcome: { kind, scheduledAt, outcome: value },
             })
           }
         />

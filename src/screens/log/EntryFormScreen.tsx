@@ -17,11 +17,11 @@ const FORMS_BY_TYPE = {
 };
 
 export function EntryFormScreen({ route }: ScreenProps<'EntryForm'>): ReactElement {
-  const { entryType, recordId, prefill } = route.params;
+  const { entryType, recordId, slotOutcome } = route.params;
   const EntryForm = FORMS_BY_TYPE[entryType] as ComponentType<EntryFormProps<EntryType>>;
   return (
     <OptionalRecordLoader entityType={entryType} recordId={recordId}>
-      {(existing) => <EntryForm existing={existing} prefill={prefill} />}
+      {(existing) => <EntryForm existing={existing} slotOutcome={slotOutcome} />}
     </OptionalRecordLoader>
   );
 }

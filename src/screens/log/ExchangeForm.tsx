@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useWatch, type Control } from 'react-hook-form';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
 
 import {
   AttachmentField,
@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import { countMinutesBetween, type Instant } from '../../domain/dates';
 import { calculateLateMinutes, EXCHANGE_KIND_LABELS } from '../../domain/entries/exchange';
+import { buildExchangePrefill } from '../../domain/entries/scheduledExchange';
 import { formatDuration } from '../../domain/text';
 import { useEntryForm, type EntryFormProps, type EntryFormValues } from './useEntryForm';
 
@@ -32,6 +33,7 @@ export function ExchangeForm(props: EntryFormProps<'exchange'>): ReactElement {
     location: '',
     childCondition: [],
     statements: '',
+    ...(props.slotOutcome && buildExchangePrefill(props.slotOutcome, now)),
   }));
   const { control } = form;
 
@@ -70,10 +72,12 @@ function describeArrival(scheduledAt: Instant, actualAt: Instant): string {
 
 function OutcomeFields({ control }: { control: Control<EntryFormValues<'exchange'>> }): ReactElement {
   const [scheduledAt, actualAt, noShow] = useWatch({ control, name: ['scheduledAt', 'actualAt', 'noShow'] });
+  // An invalid actualAt blocks the save, so its field stays visible for a no-show too.
+  const { errors } = useFormState({ control, name: 'actualAt' });
   const isLate = calculateLateMinutes({ scheduledAt, actualAt, noShow }) > 0;
   return (
     <>
-      {!noShow && (
+      {(!noShow || errors.actualAt) && (
         <DateTimeField
           control={control}
           name="actualAt"

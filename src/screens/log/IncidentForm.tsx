@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useWatch, type Control } from 'react-hook-form';
 
@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import { SEVERITY_LABELS } from '../../domain/entries/incident';
-import { INCIDENT_CATEGORIES, type IncidentCategory } from '../../domain/options/incidentCategories';
+import { INCIDENT_CATEGORY_CHOICES, type IncidentCategory } from '../../domain/options/incidentCategories';
 import { useEntryForm, type EntryFormProps, type EntryFormValues } from './useEntryForm';
 
 const CATEGORY_ICONS: Record<IncidentCategory, IconName> = {
@@ -30,11 +30,7 @@ const CATEGORY_ICONS: Record<IncidentCategory, IconName> = {
   other: 'ellipsis-horizontal',
 };
 
-const CATEGORY_CHOICES = (Object.keys(INCIDENT_CATEGORIES) as IncidentCategory[]).map((category) => ({
-  value: category,
-  label: INCIDENT_CATEGORIES[category].shortLabel,
-  icon: CATEGORY_ICONS[category],
-}));
+const CATEGORY_CHOICES = INCIDENT_CATEGORY_CHOICES.map((choice) => ({ ...choice, icon: CATEGORY_ICONS[choice.value] }));
 
 const SEVERITY_CHOICES = Object.entries(SEVERITY_LABELS).map(([severity, label]) => ({
   value: Number(severity),
@@ -54,8 +50,9 @@ export function IncidentForm(props: EntryFormProps<'incident'>): ReactElement {
     witnesses: '',
   }));
   const { control } = form;
-  // A child who has been removed stays selectable on the entries that name them.
-  const childChoices = [...new Set([...childIds, ...(props.existing?.record.childIds ?? [])])].map((id) => ({
+  // A child who has been removed stays selectable on the entries and drafts that name them.
+  const [initialChildIds] = useState(() => [...(props.existing?.record.childIds ?? []), ...form.getValues('childIds')]);
+  const childChoices = [...new Set([...childIds, ...initialChildIds])].map((id) => ({
     value: id,
     label: names.children[id] ?? '',
   }));

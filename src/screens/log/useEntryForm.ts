@@ -6,6 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { AttachmentFile } from '../../domain/attachments';
 import { truncateToMinute, type Instant } from '../../domain/dates';
 import { findFutureInstant, type EntryType, type LogEntry } from '../../domain/entries/logEntry';
+import type { SlotOutcome } from '../../domain/entries/scheduledExchange';
 import type { RecordDetail } from '../../domain/history';
 import { getRecordDefinition, type InputOf, type RecordOf } from '../../domain/records';
 import { useRecordForm, type RecordForm } from '../../hooks/useRecordForm';
@@ -25,24 +26,25 @@ export type EntryFormValues<Type extends EntryType> = IncompleteFields<Type> & {
 
 export type EntryFormProps<Type extends EntryType> = {
   existing: RecordDetail<Type> | null;
-  prefill?: Partial<InputOf<Type>>;
+  slotOutcome?: SlotOutcome;
 };
 
 export function useEntryForm<Type extends EntryType>(
   entryType: Type,
-  { existing, prefill }: EntryFormProps<Type>,
+  { existing }: EntryFormProps<Type>,
   createDefaults: (now: Instant) => IncompleteFields<Type>,
 ): RecordForm<EntryFormValues<Type>> {
   const services = useServices();
   const { formatter } = useProfile();
-  const { schema, typeLabel } = getRecordDefinition(entryType);
+  const { schema, typeLabel, dateField } = getRecordDefinition(entryType);
   const defaults = createDefaults(truncateToMinute(getCurrentInstant(services.clock)));
 
   return useRecordForm<EntryFormValues<Type>, RecordOf<Type>>({
     title: `${existing ? 'Edit' : 'New'} ${typeLabel.toLowerCase()}`,
     schema: schema as z.ZodType<RecordOf<Type>, FieldValues>,
     recordId: existing?.record.id,
-    defaultValues: { ...defaults, ...prefill, ...existing?.record, attachments: existing?.attachments ?? [] },
+    defaultValues: { ...defaults, ...existing?.record, attachments: existing?.attachments ?? [] },
+    dateField,
     async onSubmit({ id, fields, attachments }) {
       const futureInstant = findFutureInstant(
         { entryType, record: fields } as LogEntry,

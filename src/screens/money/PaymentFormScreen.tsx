@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { FormCard, FormScreen, OptionalRecordLoader, QueryContent, Screen } from '../../components';
+import { FormCard, FormScreen, OptionalRecordLoader, QueryContent, Screen, StatusMessage } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import { useServices } from '../../context/ServicesContext';
+import { getUserMessage, UserError } from '../../domain/errors';
 import type { RecordDetail } from '../../domain/history';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routeTypes';
@@ -12,17 +13,31 @@ import { describePaymentDirection } from './moneyAppearance';
 import { PaymentFields } from './PaymentFields';
 import { usePaymentForm } from './usePaymentForm';
 
+/** A draft can outlive its expense or support order, whose lookup then rejects with a UserError. */
+function catchUserError(error: unknown): UserError {
+  if (error instanceof UserError) return error;
+  throw error;
+}
+
 export function PaymentFormScreen({ route }: ScreenProps<'PaymentForm'>): ReactElement {
   const { recordId, ...target } = route.params;
-  const query = useServiceQuery((services) => getTargetSummary(services, target, recordId), {
+  const query = useServiceQuery((services) => getTargetSummary(services, target, recordId).catch(catchUserError), {
     key: route.params,
     topics: [],
   });
   const summary = query.data;
-  if (!summary) {
+  if (!summary || summary instanceof UserError) {
     return (
       <Screen title="Payment">
-        <QueryContent query={query}>{() => null}</QueryContent>
+        <QueryContent query={query}>
+          {(error) => (
+            <StatusMessage
+              icon="trash-outline"
+              title="This payment can’t be saved"
+              message={`${getUserMessage(error)} You can discard the draft on the Dashboard.`}
+            />
+          )}
+        </QueryContent>
       </Screen>
     );
   }
@@ -40,6 +55,7 @@ function PaymentForm({ target, summary, existing }: PaymentFormProps): ReactElem
   const { formatter, names } = useProfile();
   const form = usePaymentForm({
     terms: summary,
+    hasFixedTerms: true,
     initialMinor: summary.expectedMinor,
     existing,
     onSave: (submission) => savePayment(services, { ...submission, fields: { ...submission.fields, ...target } }),

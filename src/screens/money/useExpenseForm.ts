@@ -47,6 +47,7 @@ export function useExpenseForm(existing: RecordDetail<'expense'> | null): Record
     schema: createExpenseFormSchema(profile.localePreferences.locale),
     recordId: existing?.record.id,
     defaultValues: createDefaultValues(existing, profile),
+    dateField: 'date',
     async onSubmit(submission) {
       const write = { ...submission, initialStatus };
       try {

@@ -11,6 +11,8 @@ export type PaymentFormValues = PaymentText & { attachments: AttachmentFile[] };
 
 type PaymentFormOptions = {
   terms: PaymentTerms;
+  /** Makes `terms.currency` override the currency of a draft, which can predate an edit of the payment's target. */
+  hasFixedTerms?: boolean;
   /** The amount with which a new payment starts. */
   initialMinor?: number;
   existing?: RecordDetail<'payment'> | null;
@@ -18,14 +20,14 @@ type PaymentFormOptions = {
 };
 
 export function usePaymentForm(options: PaymentFormOptions): RecordForm<PaymentFormValues> {
-  const { terms, initialMinor, existing, onSave } = options;
+  const { terms, hasFixedTerms, initialMinor, existing, onSave } = options;
   const { formatter, today, localePreferences } = useProfile();
   const { locale } = localePreferences;
   const { amountMinor = initialMinor, date = today, method = '', note = '' } = existing?.record ?? {};
 
   return useRecordForm<PaymentFormValues, PaymentInput>({
     title: existing ? 'Edit payment' : 'Record payment',
-    schema: createPaymentFormSchema(locale),
+    schema: createPaymentFormSchema(locale, hasFixedTerms ? terms.currency : undefined),
     recordId: existing?.record.id,
     defaultValues: {
       payer: terms.payer,
@@ -36,6 +38,7 @@ export function usePaymentForm(options: PaymentFormOptions): RecordForm<PaymentF
       note,
       attachments: existing?.attachments ?? [],
     },
+    dateField: 'date',
     async onSubmit(submission) {
       if (submission.fields.date > today) {
         const isConfirmed = await requestConfirmation({

@@ -13,15 +13,10 @@ import {
 } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { OPTION_LIST_LABELS, type CustomOption } from '../../domain/options/customOption';
-import { INCIDENT_CATEGORIES, type IncidentCategory } from '../../domain/options/incidentCategories';
+import { INCIDENT_CATEGORY_CHOICES, type IncidentCategory } from '../../domain/options/incidentCategories';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { addCustomOption, listCustomOptions } from '../../services/options';
 import { CustomOptionRow } from './CustomOptionRow';
-
-const CATEGORY_CHOICES = Object.entries(INCIDENT_CATEGORIES).map(([category, { shortLabel }]) => ({
-  value: category as IncidentCategory,
-  label: shortLabel,
-}));
 
 export function CustomOptionsScreen(): ReactElement {
   const services = useServices();
@@ -51,7 +46,7 @@ export function CustomOptionsScreen(): ReactElement {
       {isAdding ? (
         <Card gap="lg">
           {parentKey && (
-            <ChipGroup label="Category" choices={CATEGORY_CHOICES} value={category} onChange={setCategory} />
+            <ChipGroup label="Category" choices={INCIDENT_CATEGORY_CHOICES} value={category} onChange={setCategory} />
           )}
           <LabelEditor
             label="Your own label"
