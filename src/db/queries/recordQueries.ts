@@ -1,5 +1,5 @@
 import { and, asc, desc, eq, getTableColumns, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { SQLiteAsyncDialect, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { DateRange } from '../../domain/dates';
 import { getRecordDefinition, type EntityType, type RecordOf } from '../../domain/records';
@@ -42,43 +42,50 @@ function buildEquality(column: SQLiteColumn, value: unknown): SQL | undefined {
   return Array.isArray(value) ? matchAnyValue(column, value) : eq(column, value);
 }
 
+type TableReader = { columns: Record<string, SQLiteColumn>; selectClause: SQL; mapRow(row: unknown[]): unknown };
+
+const tableReaders: Partial<Record<EntityType, TableReader>> = {};
+
+// drizzle's query builder renders the column list for every query, and resolves a column's decoder for every cell.
+// Without a JIT, that takes longer than SQLite needs to run the query.
+function createTableReader(table: SQLiteTable): TableReader {
+  const columns = getTableColumns(table);
+  const columnList = Object.values(columns);
+  const selectClause = sql`select ${sql.join(columnList, sql`, `)} from ${table}`;
+  return {
+    columns,
+    selectClause: sql.raw(new SQLiteAsyncDialect().sqlToQuery(selectClause).sql),
+    mapRow(row) {
+      const record: Record<string, unknown> = {};
+      columnList.forEach((column, index) => {
+        record[column.name] = row[index] === null ? null : column.mapFromDriverValue(row[index]);
+      });
+      return record;
+    },
+  };
+}
+
 export async function selectRecords<Type extends EntityType>(
   { db }: DatabaseHandle,
   entityType: Type,
   query: RecordQuery<Type> = {},
 ): Promise<RecordOf<Type>[]> {
   const { where = {}, condition, dateRange, dateOrder, limit = -1, includeDeleted = false } = query;
-  const table: SQLiteTable = RECORD_TABLES[entityType];
-  const columns = getTableColumns(table);
+  const { columns, selectClause, mapRow } = (tableReaders[entityType] ??= createTableReader(RECORD_TABLES[entityType]));
   const getColumn = (field: string): SQLiteColumn => columns[field] as SQLiteColumn;
   const dateColumn = getColumn(getRecordDefinition(entityType).dateField);
   const applyDirection = dateOrder === 'descending' ? desc : asc;
 
-  const rows = await db
-    .select()
-    .from(table)
-    .where(
-      and(
-        includeDeleted ? undefined : isNull(getColumn('deletedAt')),
-        ...Object.entries(where).map(([field, value]) => buildEquality(getColumn(field), value)),
-        matchDateRange(dateColumn, dateRange),
-        condition,
-      ),
-    )
-    // The unary plus stops the planner from choosing a full scan in rowid order over an index on the condition.
-    .orderBy(...(dateOrder ? [applyDirection(dateColumn), applyDirection(sql`rowid`)] : [sql`+rowid`]))
-    .limit(limit)
-    .values();
-
-  // drizzle's own row mapper resolves each column's decoder again for every cell, which is slow without a JIT.
-  const columnList = Object.values(columns);
-  return rows.map((row) => {
-    const record: Record<string, unknown> = {};
-    columnList.forEach((column, index) => {
-      record[column.name] = row[index] === null ? null : column.mapFromDriverValue(row[index]);
-    });
-    return record as RecordOf<Type>;
-  });
+  const filter = and(
+    includeDeleted ? undefined : isNull(getColumn('deletedAt')),
+    ...Object.entries(where).map(([field, value]) => buildEquality(getColumn(field), value)),
+    matchDateRange(dateColumn, dateRange),
+    condition,
+  );
+  // The unary plus stops the planner from choosing a full scan in rowid order over an index on the condition.
+  const order = dateOrder ? sql`${applyDirection(dateColumn)}, ${applyDirection(sql`rowid`)}` : sql`+rowid`;
+  const rows = await db.values(sql`${selectClause} where ${filter ?? sql`true`} order by ${order} limit ${limit}`);
+  return rows.map(mapRow) as RecordOf<Type>[];
 }
 
 /** Returns the record even when it is soft-deleted. */
