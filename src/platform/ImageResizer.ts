@@ -1,7 +1,7 @@
 type ImageRegion = { originX: number; originY: number; width: number; height: number };
 
 /** A re-encoded JPEG, without the source's metadata. Pass `uri` to `FileStore.releaseExternalFile` afterwards. */
-type ResizedImage = { uri: string; base64: string; width: number; height: number };
+type ResizedImage = { uri: string; width: number; height: number };
 
 type DecodedImage = {
   width: number;

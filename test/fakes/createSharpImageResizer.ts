@@ -20,12 +20,7 @@ export function createSharpImageResizer(
             .resize({ width: maxWidth, withoutEnlargement: true })
             .jpeg({ quality: Math.round(quality * 100) })
             .toBuffer({ resolveWithObject: true });
-          return {
-            uri: fileStore.addExternalFile(data),
-            base64: data.toString('base64'),
-            width: info.width,
-            height: info.height,
-          };
+          return { uri: fileStore.addExternalFile(data), width: info.width, height: info.height };
         },
         releaseImage: () => undefined,
       };

@@ -14,7 +14,7 @@ function mockNextContext() {
     width: 800,
     height: 600,
     release: jest.fn(),
-    saveAsync: jest.fn().mockResolvedValue({ uri: 'file:///a.jpg', base64: 'AAAA' }),
+    saveAsync: jest.fn().mockResolvedValue({ uri: 'file:///a.jpg' }),
   };
   const context = {
     crop: jest.fn().mockReturnThis(),
@@ -39,10 +39,10 @@ test.each([
     const result = await image.encodeJpeg({ region: REGION, maxWidth, quality: 0.7 });
     image.releaseImage();
 
-    expect(result.base64).toBe('AAAA');
+    expect(result.uri).toBe('file:///a.jpg');
     expect(output.context.crop).toHaveBeenCalledWith(REGION);
     expect(output.context.resize.mock.calls).toEqual(expectedResizeCalls);
-    expect(output.image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7, base64: true });
+    expect(output.image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.7 });
     for (const nativeObject of [source.context, source.image, output.context, output.image])
       expect(nativeObject.release).toHaveBeenCalledTimes(1);
   },

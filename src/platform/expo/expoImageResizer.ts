@@ -20,8 +20,7 @@ export const expoImageResizer: ImageResizer = {
         const context = ImageManipulator.manipulate(source).crop(region);
         const image = await renderContext(region.width > maxWidth ? context.resize({ width: maxWidth }) : context);
         try {
-          const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true });
-          return { ...result, base64: result.base64 as string };
+          return await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
         } finally {
           image.release();
         }
