@@ -69,7 +69,12 @@ test('a full database yields DiskFullError, keeps the previous version and notif
   await expect(saveTestEntry(services, 'note', { id: note.id, body: 'x'.repeat(90_000) })).rejects.toMatchObject({
     name: 'DiskFullError',
   });
-  expect(await getRecordDetail(services, 'note', note.id)).toEqual({ record: note, attachments: [], history: [] });
+  expect(await getRecordDetail(services, 'note', note.id)).toEqual({
+    record: note,
+    attachments: [],
+    history: [],
+    linkedEntries: {},
+  });
   expect(listener).not.toHaveBeenCalled();
 });
 

@@ -8,7 +8,10 @@ import { expoShareSheet } from '../../src/platform/expo/expoShareSheet';
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   File: jest.fn(),
-  Directory: Object.assign(jest.fn(), { pickDirectoryAsync: jest.fn() }),
+  Directory: Object.assign(
+    jest.fn(() => ({ uri: 'file:///data' })),
+    { pickDirectoryAsync: jest.fn() },
+  ),
   Paths: {},
 }));
 
@@ -39,7 +42,7 @@ beforeEach(() => {
 
 test('shareFile passes the file URI and the MIME type', async () => {
   await expoShareSheet.shareFile(REPORT_FILE);
-  expect(File).toHaveBeenCalledWith(expect.any(Directory), REPORT_FILE.path);
+  expect(File).toHaveBeenCalledWith(sourceFile.uri);
   expect(shareAsync).toHaveBeenCalledWith(sourceFile.uri, { mimeType: 'application/pdf' });
 });
 

@@ -23,7 +23,8 @@ export function DatabaseErrorScreen({ error, onRetry }: { error: unknown; onRetr
         <Button label="Try again" icon="refresh" onPress={onRetry} />
       </Card>
       <AppText variant="caption" color="onSurfaceVariant" align="center">
-        If you have a backup file and its recovery key, you can also restore it in Evenkeel on another phone.
+        If this keeps happening, you can restore a backup with its recovery key on another phone or, as a last resort,
+        after reinstalling. Reinstalling loses anything newer than the backup.
       </AppText>
     </Screen>
   );
