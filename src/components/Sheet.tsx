@@ -103,7 +103,15 @@ function useHasDoubleTapElapsed(): boolean {
 function TouchGuard(props: { isMountedStore: StoreApi<boolean>; children: ReactNode }): ReactElement {
   const styles = useStyles();
   const isMounted = useStore(props.isMountedStore);
-  const acceptsTouches = useHasDoubleTapElapsed() && isMounted;
+  const hasOpened = useHasDoubleTapElapsed();
+  const acceptsTouches = hasOpened && isMounted;
+  const { close } = useBottomSheet();
+
+  // BottomSheetModal leaves its portal open when it unmounts before its opening animation has started.
+  useEffect(() => {
+    if (hasOpened && !isMounted) close();
+  }, [hasOpened, isMounted, close]);
+
   return (
     <View collapsable={false} style={!acceptsTouches && styles.inert}>
       {props.children}
