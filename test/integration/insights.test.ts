@@ -142,8 +142,8 @@ test('communication figures give each parent’s own response time, and count an
   const insights = await loadInsights('communications');
 
   expect(formatFigures(insights)).toEqual([
-    'Median response time of Sam: 0 minutes for the 1 of 1 message from Jordan with a reply time logged',
-    'Median response time of Jordan: 14 hours for the 2 of 2 messages from Sam with a reply time logged',
+    'Median response time of Sam: 0 minutes for 1 logged reply to 1 message from Jordan',
+    'Median response time of Jordan: 14 hours for 2 logged replies to 2 messages from Sam',
     'With a red flag: 2 of 4 logged communications',
     'Logged as ignored: 1 of 4 logged communications',
   ]);

@@ -97,7 +97,7 @@ function buildResponseFigures(parent: Parent, allItems: FigureItem<'communicatio
   if (medianMinutes === null) return [];
   const label = `Median response time of ${names[parent]}`;
   const messages = `${formatCount(items.length, 'message')} from ${names[getOtherParent(parent)]}`;
-  const detail = `for the ${repliedItems.length} of ${messages} with a reply time logged`;
+  const detail = `for ${formatCount(repliedItems.length, 'logged reply', 'logged replies')} to ${messages}`;
   return [{ label, value: formatDuration(medianMinutes), detail, fraction: null, items: repliedItems }];
 }
 

@@ -20,6 +20,7 @@ const TILE_CLASS_NAMES: Partial<Record<FigureTopic, string>> = {
   exchanges: 'paired first-single',
   schedule: 'paired',
   incidents: 'quartered',
+  communications: 'halved',
 };
 
 type Density = keyof typeof CHART_SIZES;

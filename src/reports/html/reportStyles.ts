@@ -64,6 +64,7 @@ div.thumbnail { line-height: 53pt; text-align: center; font-weight: bold; color:
 .tiles, .breakdowns { display: flex; flex-wrap: wrap; gap: 6pt; }
 .tile { flex: 1 1 30%; padding: 6pt 9pt; border: 0.5pt solid ${outline}; border-top: 2pt solid ${tones.brand.foreground}; border-radius: 3pt; }
 .quartered .tile { flex-basis: 22%; }
+.halved .tile { flex-basis: 40%; }
 .paired { display: grid; grid: auto auto / auto-flow 1fr; }
 .first-single .tile:first-child { grid-row: span 2; }
 .tile h3 { font-size: 8.5pt; }
