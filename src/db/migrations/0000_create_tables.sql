@@ -89,6 +89,7 @@ CREATE TABLE `courtEvents` (
 );
 --> statement-breakpoint
 CREATE INDEX `courtEventsByDate` ON `courtEvents` (`startsAt`);--> statement-breakpoint
+CREATE INDEX `courtEventsByEpoch` ON `courtEvents` (unixepoch("startsAt"),`id`);--> statement-breakpoint
 CREATE TABLE `communications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,
@@ -191,6 +192,8 @@ CREATE TABLE `payments` (
 	`expenseId` text,
 	`supportOrderId` text,
 	`transferId` text,
+	`payer` text NOT NULL,
+	`currency` text NOT NULL,
 	`date` text NOT NULL,
 	`amountMinor` integer NOT NULL,
 	`method` text NOT NULL,
@@ -234,6 +237,7 @@ CREATE TABLE `dayRecords` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `dayRecords_date_unique` ON `dayRecords` (`date`);--> statement-breakpoint
+CREATE INDEX `unconfirmedDayRecords` ON `dayRecords` (`date`) WHERE ("status" = 'unconfirmed' or "deletedAt" is not null);--> statement-breakpoint
 CREATE TABLE `holidayRules` (
 	`id` text PRIMARY KEY NOT NULL,
 	`createdAt` text NOT NULL,

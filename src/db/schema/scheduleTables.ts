@@ -51,5 +51,5 @@ export const dayRecords = sqliteTable(
     reason: text().notNull(),
     linkedEntryId: text(),
   },
-  (table) => [index('dayRecords_unconfirmed').on(table.date).where(UNCONFIRMED_DAY_CONDITION)],
+  (table) => [index('unconfirmedDayRecords').on(table.date).where(UNCONFIRMED_DAY_CONDITION)],
 );

@@ -1,1 +1,0 @@
-CREATE INDEX `courtEventsByEpoch` ON `courtEvents` (unixepoch("startsAt"),`id`);

@@ -1,1 +1,0 @@
-CREATE INDEX `dayRecords_unconfirmed` ON `dayRecords` (`date`) WHERE ("status" = 'unconfirmed' or "deletedAt" is not null);
