@@ -1,4 +1,14 @@
-import { createContext, useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import type { LocalDate } from '../domain/dates';
 import { createFormatter } from '../domain/formatter';
@@ -18,21 +28,28 @@ const ProfileContext = createContext<ProfileState | null>(null);
 
 export function ProfileProvider({ profile, children }: { profile: Profile; children: ReactNode }): ReactElement {
   const { appLifecycle, clock, deviceLocale } = useServices();
-  const [today, setToday] = useState(() => getCurrentDate(clock));
   const [localePreferences, setLocalePreferences] = useState(() => deviceLocale.getPreferences());
 
-  useEffect(() => {
-    const intervalId = setInterval(() => setToday(getCurrentDate(clock)), DATE_POLL_INTERVAL_MS);
-    const unsubscribe = appLifecycle.subscribeToState((state) => {
-      if (state !== 'active') return;
-      setToday(getCurrentDate(clock));
-      setLocalePreferences(deviceLocale.getPreferences());
-    });
-    return () => {
-      clearInterval(intervalId);
-      unsubscribe();
-    };
-  }, [appLifecycle, clock, deviceLocale]);
+  const subscribeToDate = useCallback(
+    (onChange: () => void) => {
+      const intervalId = setInterval(onChange, DATE_POLL_INTERVAL_MS);
+      const unsubscribe = appLifecycle.subscribeToState(onChange);
+      return () => {
+        clearInterval(intervalId);
+        unsubscribe();
+      };
+    },
+    [appLifecycle],
+  );
+  const today = useSyncExternalStore(subscribeToDate, () => getCurrentDate(clock));
+
+  useEffect(
+    () =>
+      appLifecycle.subscribeToState((state) => {
+        if (state === 'active') setLocalePreferences(deviceLocale.getPreferences());
+      }),
+    [appLifecycle, deviceLocale],
+  );
 
   const { locale, uses24HourClock } = localePreferences;
   const formatter = useMemo(() => createFormatter({ locale, uses24HourClock }), [locale, uses24HourClock]);
