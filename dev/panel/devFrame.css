@@ -16,6 +16,13 @@
   display: none;
 }
 
+/* A phone keeps the layout of a covered screen. Under display: none, a virtualized list would measure its rows as
+   0 px high, mount them all and lose its scroll position. */
+.dev-phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 @media (min-width: 800px) {
   .dev-frame {
     color-scheme: light dark;

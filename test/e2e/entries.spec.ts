@@ -164,6 +164,8 @@ test('the Log pages to its oldest entry and filters by text, type and date', asy
     await page.mouse.wheel(0, 1500);
     await expect(app.findByText('Entry 0')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100], timeout: 60_000 });
+  await app.tapControls(/^Entry 0 /, 'Back');
+  await expect(app.findByText('Entry 0')).toBeInViewport();
 
   await app.fillField('Search entries', "jose didn't");
   await expect(app.findByRole('button', /^Entry/)).toHaveText([/Entry 3/]);

@@ -25,14 +25,9 @@ function getMainText({ entryType, record }: LogEntry): string {
   }
 }
 
-/** Opens the entry's detail screen unless `onPress` is given. */
-export const EntryRow = memo(function EntryRow({
-  entry,
-  onPress,
-}: {
-  entry: LogEntry;
-  onPress?(): void;
-}): ReactElement {
+type EntryRowProps = { entry: LogEntry; onPress?(): void };
+
+function EntryRowContent({ entry, onPress }: EntryRowProps): ReactElement {
   const navigation = useNavigation();
   const { formatter, today } = useProfile();
   const { entryType, record } = entry;
@@ -46,4 +41,12 @@ export const EntryRow = memo(function EntryRow({
       onPress={onPress ?? (() => navigation.navigate('EntryDetail', { entryType, recordId: record.id }))}
     />
   );
-});
+}
+
+// A refresh returns new objects for every entry, including the unchanged ones.
+function arePropsEqual(previous: EntryRowProps, next: EntryRowProps): boolean {
+  return previous.onPress === next.onPress && JSON.stringify(previous.entry) === JSON.stringify(next.entry);
+}
+
+/** Opens the entry's detail screen unless `onPress` is given. */
+export const EntryRow = memo(EntryRowContent, arePropsEqual);
