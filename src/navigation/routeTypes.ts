@@ -34,7 +34,7 @@ export type StackRoutes = { FirstRun: undefined; Tabs: NavigatorScreenParams<Tab
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
 /** The component of each route of one area. */
-export type ScreenMap<Routes> = { [Name in keyof Routes & keyof StackRoutes]?: ComponentType<ScreenProps<Name>> };
+export type ScreenMap<Routes> = { [Name in keyof Routes & keyof StackRoutes]: ComponentType<ScreenProps<Name>> };
 
 declare global {
   namespace ReactNavigation {
