@@ -23,7 +23,7 @@ async function expectLocked(app: AppDriver) {
   await expect(app.findControl(/./).or(app.findByRole('textbox'))).toHaveCount(1);
 }
 
-async function reachLockOffer(app: AppDriver) {
+async function openLockOffer(app: AppDriver) {
   await app.launchApp('fresh');
   await app.tapControls('I understand and accept');
   await app.fillField('Your name', 'Sam');
@@ -33,7 +33,7 @@ async function reachLockOffer(app: AppDriver) {
 }
 
 test('first run enables the lock only after a successful prompt', async ({ app, page }) => {
-  await reachLockOffer(app);
+  await openLockOffer(app);
   await setAuthenticationResult(page, 'failure');
   await app.tapControls('Turn on App lock');
   await expect(app.findByRole('alert')).toContainText('App lock is still off');

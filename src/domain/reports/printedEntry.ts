@@ -62,7 +62,7 @@ export function getEntryTitle({ entityType, record }: ReportEntry, { names }: Di
 }
 
 /** Blanks what is private or has no meaning outside the app. */
-function blankUnprintedFields({ entityType, record }: ReportEntry, context: PrintContext): ReportEntry['record'] {
+function clearUnprintedFields({ entityType, record }: ReportEntry, context: PrintContext): ReportEntry['record'] {
   if (entityType === 'dayRecord' && !context.display.linkedEntries?.[record.linkedEntryId ?? ''])
     return { ...record, linkedEntryId: null };
   if (entityType !== 'courtEvent') return record;
@@ -72,7 +72,7 @@ function blankUnprintedFields({ entityType, record }: ReportEntry, context: Prin
 // A formatted field takes its names from `display`. Redacting it would also replace the month in a date for a child
 // named May.
 function describeFields(entry: ReportEntry, context: PrintContext): DescribedField[] {
-  return describeRecord(entry.entityType, blankUnprintedFields(entry, context), context.display)
+  return describeRecord(entry.entityType, clearUnprintedFields(entry, context), context.display)
     .filter(({ value }) => value !== '')
     .map((field) =>
       field.kind === 'formatted' ? field : { ...field, value: context.redactText(field.value, entry.record.id) },
